@@ -1,0 +1,1 @@
+"""The Sketchtally API server."""
