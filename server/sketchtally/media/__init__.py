@@ -1,0 +1,1 @@
+"""Image conversion, storage and delivery, shared by drawings, avatars and theme covers."""
