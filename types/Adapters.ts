@@ -83,7 +83,7 @@ export interface FileAdapter {
   /** Resolves for an absent `fileName` too. */
   deleteFile(fileName: string): Promise<void>;
   createFormPart(uri: string, mimeType: string): Promise<FormFilePart>;
-  /** Streams a response into the cache directory. */
+  /** Streams a response into the cache directory. Rejects when aborted. */
   downloadFile(
     options: DownloadOptions,
   ): Promise<{statusCode: number; uri: string}>;
@@ -103,12 +103,16 @@ export interface NotificationAdapter {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   displayNotification(notification: LocalNotification): Promise<void>;
-  /** Replaces a scheduled notification that has the same `id`. */
+  /**
+   * Replaces a scheduled notification that has the same `id`. Does nothing for
+   * a `triggerTime` that has passed.
+   */
   scheduleNotification(
     notification: LocalNotification,
     triggerTime: Date,
   ): Promise<void>;
   getScheduledIds(): Promise<string[]>;
+  /** Cancels scheduled notifications and dismisses displayed ones. */
   cancelNotifications(ids: string[]): Promise<void>;
   /** Returns the `url` of the notification that launched the app. */
   getInitialUrl(): Promise<string | null>;

@@ -1,0 +1,14 @@
+import type {EnumerableStorageAdapter} from '../../types/Adapters';
+
+export function createBrowserStorage(name: string): EnumerableStorageAdapter {
+  const prefix = `${name}:`;
+  return {
+    getItem: async key => localStorage.getItem(prefix + key),
+    setItem: async (key, value) => localStorage.setItem(prefix + key, value),
+    removeItem: async key => localStorage.removeItem(prefix + key),
+    getAllKeys: async () =>
+      Object.keys(localStorage)
+        .filter(key => key.startsWith(prefix))
+        .map(key => key.slice(prefix.length)),
+  };
+}
