@@ -1,0 +1,1 @@
+"""Development tools. The `sketchtally` package and its wheel contain none of this."""

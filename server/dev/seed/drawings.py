@@ -1,0 +1,5 @@
+from dev.seed.context import SeedContext
+
+
+async def seed_drawings(context: SeedContext) -> None:
+    """Add the sample drawings."""

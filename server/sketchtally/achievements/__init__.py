@@ -1,0 +1,1 @@
+"""The achievement catalog and its grants."""

@@ -1,0 +1,1 @@
+"""Sign-in, sessions, access checks and rate limits."""

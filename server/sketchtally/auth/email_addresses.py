@@ -1,0 +1,24 @@
+from typing import Annotated
+
+from email_validator import EmailNotValidError, validate_email
+from pydantic import AfterValidator, Field
+
+from sketchtally.core.text import UserText
+from sketchtally.models.user import EMAIL_MAX_LENGTH
+
+
+def normalize_email(email: str) -> str:
+    """Return the lower-case form that identifies an account."""
+    try:
+        return validate_email(email.strip().lower(), check_deliverability=False).normalized
+    except EmailNotValidError as error:
+        # The library's message can quote part of the address.
+        raise ValueError("email must be an address of the form name@domain") from error
+
+
+EmailAddress = Annotated[
+    str,
+    UserText(max_length=EMAIL_MAX_LENGTH),
+    AfterValidator(normalize_email),
+    Field(json_schema_extra={"format": "email"}),
+]

@@ -1,0 +1,1 @@
+"""Posting, reading, editing and deleting drawings."""

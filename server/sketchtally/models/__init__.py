@@ -1,0 +1,43 @@
+"""SQLAlchemy tables. Importing the package registers all of them in `Base.metadata`."""
+
+from sketchtally.models import (
+    auth_session,
+    block,
+    challenge,
+    comment,
+    drawing,
+    like,
+    moderation_action,
+    notice,
+    pending_image_deletion,
+    prize_draw,
+    rate_limit_counter,
+    report,
+    sign_in_code,
+    streak_state,
+    theme,
+    theme_post,
+    user,
+    user_achievement,
+)
+
+__all__ = [
+    "auth_session",
+    "block",
+    "challenge",
+    "comment",
+    "drawing",
+    "like",
+    "moderation_action",
+    "notice",
+    "pending_image_deletion",
+    "prize_draw",
+    "rate_limit_counter",
+    "report",
+    "sign_in_code",
+    "streak_state",
+    "theme",
+    "theme_post",
+    "user",
+    "user_achievement",
+]

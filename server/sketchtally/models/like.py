@@ -1,0 +1,13 @@
+from datetime import datetime
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from sketchtally.models.base import Base, DrawingReference, UserReference
+
+
+class Like(Base):
+    __tablename__ = "likes"
+
+    drawing_id: Mapped[DrawingReference] = mapped_column(primary_key=True)
+    user_id: Mapped[UserReference] = mapped_column(primary_key=True, index=True)
+    created_at: Mapped[datetime]

@@ -1,0 +1,1 @@
+"""Server-rendered pages that need no account."""

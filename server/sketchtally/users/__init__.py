@@ -1,0 +1,1 @@
+"""Account look-ups and schemas that other features share."""
