@@ -1,0 +1,63 @@
+from datetime import date, datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import MISSING, Field
+
+from sketchtally.core.schemas import Schema
+from sketchtally.core.text import UserText
+from sketchtally.models.challenge import MAX_TARGET, NAME_MAX_LENGTH, ChallengeStatus, ChallengeType
+
+ChallengeName = Annotated[str, UserText(min_length=1, max_length=NAME_MAX_LENGTH)]
+ChallengeTarget = Annotated[int, Field(ge=1, le=MAX_TARGET)]
+
+
+class ChallengeCreation(Schema):
+    name: ChallengeName
+    type: ChallengeType
+    target: ChallengeTarget
+    start_date: date | None = None
+    end_date: date | None = None
+    status: ChallengeStatus = ChallengeStatus.ACTIVE
+
+
+class ChallengeUpdate(Schema):
+    """An omitted field keeps its value. A null date removes that limit."""
+
+    name: ChallengeName | MISSING = MISSING
+    type: ChallengeType | MISSING = MISSING
+    target: ChallengeTarget | MISSING = MISSING
+    start_date: date | MISSING | None = MISSING
+    end_date: date | MISSING | None = MISSING
+    status: ChallengeStatus | MISSING = MISSING
+
+
+class ChallengeThumbnail(Schema):
+    id: UUID
+    title: str
+    thumbnail_key: str
+    average_color: str
+    local_date: date
+
+
+class ChallengeSummary(Schema):
+    id: UUID
+    name: str
+    type: ChallengeType
+    target: int
+    start_date: date | None
+    end_date: date | None
+    status: ChallengeStatus
+    progress: int
+    created_at: datetime
+    completed_at: datetime | None
+
+
+class ChallengeResponse(ChallengeSummary):
+    first_drawing: ChallengeThumbnail | None
+    latest_drawings: list[ChallengeThumbnail] = Field(description="Up to four, newest first.")
+
+
+class CompletedChallenge(Schema):
+    id: UUID
+    name: str
