@@ -1,29 +1,28 @@
 from datetime import datetime
 from enum import StrEnum, auto
-from uuid import UUID
 
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import Index
+from sqlalchemy.orm import Mapped
 
 from sketchtally.models.base import Base, UserReference, UuidPrimaryKey
-from sketchtally.models.report import ReportTargetType
+from sketchtally.models.report import TargetColumns
 
 
 class ModerationActionType(StrEnum):
     REMOVE = auto()
-    RESTORE = auto()
     DISMISS = auto()
     SUSPEND = auto()
-    REINSTATE = auto()
 
 
-class ModerationAction(Base):
-    """A record of which admin acted on a target, and when."""
+class ModerationAction(TargetColumns, Base):
+    """Records which admin acted on a target and when, and who undid the action."""
 
     __tablename__ = "moderation_actions"
+    __table_args__ = (Index(None, "created_at", "id"),)
 
     id: Mapped[UuidPrimaryKey]
-    admin_id: Mapped[UserReference] = mapped_column(index=True)
     type: Mapped[ModerationActionType]
-    target_type: Mapped[ReportTargetType]
-    target_id: Mapped[UUID] = mapped_column(index=True)
+    admin_id: Mapped[UserReference]
     created_at: Mapped[datetime]
+    undone_by_id: Mapped[UserReference | None]
+    undone_at: Mapped[datetime | None]

@@ -2,12 +2,14 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import Index, String
+from sqlalchemy import ForeignKey, Index, String, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sketchtally.models.base import Base, UserReference, UuidPrimaryKey
+from sketchtally.models.base import Base, DrawingReference, UserReference, UuidPrimaryKey
 
 REASON_MAX_LENGTH = 200
+
+_IS_OPEN = text("status = 'open'")
 
 
 class ReportTargetType(StrEnum):
@@ -22,14 +24,43 @@ class ReportStatus(StrEnum):
     DISMISSED = auto()
 
 
-class Report(Base):
+class TargetColumns:
+    """Identifies the drawing, comment or member that a report or a moderation action concerns."""
+
+    target_type: Mapped[ReportTargetType]
+    target_id: Mapped[UUID]
+    # The artist, the comment's author, or the reported member.
+    target_user_id: Mapped[UserReference] = mapped_column(index=True)
+    # Foreign keys that delete the row together with its target. A comment sets both.
+    drawing_id: Mapped[DrawingReference | None] = mapped_column(index=True)
+    comment_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("comments.id", ondelete="CASCADE"), index=True
+    )
+
+
+class Report(TargetColumns, Base):
     __tablename__ = "reports"
-    __table_args__ = (Index(None, "status", "created_at", "id"),)
+    __table_args__ = (
+        Index("ix_reports_queue", "created_at", "id", postgresql_where=_IS_OPEN),
+        Index(
+            "uq_reports_open_target_reporter",
+            "target_id",
+            "reporter_id",
+            unique=True,
+            postgresql_where=_IS_OPEN,
+        ),
+    )
 
     id: Mapped[UuidPrimaryKey]
-    target_type: Mapped[ReportTargetType]
-    target_id: Mapped[UUID] = mapped_column(index=True)
     reporter_id: Mapped[UserReference] = mapped_column(index=True)
     reason: Mapped[str] = mapped_column(String(REASON_MAX_LENGTH))
     status: Mapped[ReportStatus] = mapped_column(server_default=ReportStatus.OPEN.value)
+    # The action that resolved the report; null while it is open.
+    action_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("moderation_actions.id", ondelete="CASCADE"), index=True
+    )
     created_at: Mapped[datetime]
+
+
+# A prepared statement matches a partial index only when the status is a literal.
+REPORT_IS_OPEN = Report.status == literal_column("'open'")

@@ -20,7 +20,6 @@ class Theme(Base):
     title: Mapped[str] = mapped_column(String(TITLE_MAX_LENGTH))
     prompt: Mapped[str] = mapped_column(String(PROMPT_MAX_LENGTH))
     cover_key: Mapped[str | None]
-    cover_thumbnail_key: Mapped[str | None]
     prize_description: Mapped[str] = mapped_column(
         String(PRIZE_DESCRIPTION_MAX_LENGTH), server_default=""
     )

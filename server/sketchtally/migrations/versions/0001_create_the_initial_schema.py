@@ -50,7 +50,6 @@ def upgrade() -> None:
         sa.Column("title", sa.String(length=60), nullable=False),
         sa.Column("prompt", sa.String(length=200), nullable=False),
         sa.Column("cover_key", sa.Text(), nullable=True),
-        sa.Column("cover_thumbnail_key", sa.Text(), nullable=True),
         sa.Column("prize_description", sa.String(length=200), server_default="", nullable=False),
         sa.Column(
             "daily_ideas", sa.ARRAY(sa.String(length=80)), server_default="{}", nullable=False
@@ -219,49 +218,6 @@ def upgrade() -> None:
         postgresql_include=["status", "like_count"],
     )
     op.create_table(
-        "moderation_actions",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("admin_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "type",
-            sa.Enum(
-                "remove",
-                "restore",
-                "dismiss",
-                "suspend",
-                "reinstate",
-                name="moderationactiontype",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column(
-            "target_type",
-            sa.Enum(
-                "drawing",
-                "comment",
-                "member",
-                name="reporttargettype",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("target_id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["admin_id"], ["users.id"], name=op.f("fk_moderation_actions_admin_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_actions")),
-    )
-    op.create_index(
-        op.f("ix_moderation_actions_admin_id"), "moderation_actions", ["admin_id"], unique=False
-    )
-    op.create_index(
-        op.f("ix_moderation_actions_target_id"), "moderation_actions", ["target_id"], unique=False
-    )
-    op.create_table(
         "prize_draws",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("month", sa.Date(), nullable=False),
@@ -276,44 +232,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("month", name=op.f("uq_prize_draws_month")),
     )
     op.create_index(op.f("ix_prize_draws_run_by"), "prize_draws", ["run_by"], unique=False)
-    op.create_table(
-        "reports",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "target_type",
-            sa.Enum(
-                "drawing",
-                "comment",
-                "member",
-                name="reporttargettype",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("target_id", sa.Uuid(), nullable=False),
-        sa.Column("reporter_id", sa.Uuid(), nullable=False),
-        sa.Column("reason", sa.String(length=200), nullable=False),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "open", "actioned", "dismissed", name="reportstatus", native_enum=False, length=32
-            ),
-            server_default="open",
-            nullable=False,
-        ),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
-    )
-    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
-    op.create_index(
-        op.f("ix_reports_status_created_at_id"),
-        "reports",
-        ["status", "created_at", "id"],
-        unique=False,
-    )
-    op.create_index(op.f("ix_reports_target_id"), "reports", ["target_id"], unique=False)
     op.create_table(
         "streak_states",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -447,6 +365,82 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "moderation_actions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "remove",
+                "dismiss",
+                "suspend",
+                name="moderationactiontype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("admin_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("undone_by_id", sa.Uuid(), nullable=True),
+        sa.Column("undone_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "drawing",
+                "comment",
+                "member",
+                name="reporttargettype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("target_user_id", sa.Uuid(), nullable=False),
+        sa.Column("drawing_id", sa.Uuid(), nullable=True),
+        sa.Column("comment_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["admin_id"], ["users.id"], name=op.f("fk_moderation_actions_admin_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["comment_id"],
+            ["comments.id"],
+            name=op.f("fk_moderation_actions_comment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["drawing_id"],
+            ["drawings.id"],
+            name=op.f("fk_moderation_actions_drawing_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["target_user_id"], ["users.id"], name=op.f("fk_moderation_actions_target_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["undone_by_id"], ["users.id"], name=op.f("fk_moderation_actions_undone_by_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_actions")),
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_comment_id"), "moderation_actions", ["comment_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_created_at_id"),
+        "moderation_actions",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_drawing_id"), "moderation_actions", ["drawing_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_target_user_id"),
+        "moderation_actions",
+        ["target_user_id"],
+        unique=False,
+    )
+    op.create_table(
         "notices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -489,14 +483,101 @@ def upgrade() -> None:
         ["user_id", "created_at", "id"],
         unique=False,
     )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.String(length=200), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "actioned", "dismissed", name="reportstatus", native_enum=False, length=32
+            ),
+            server_default="open",
+            nullable=False,
+        ),
+        sa.Column("action_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "drawing",
+                "comment",
+                "member",
+                name="reporttargettype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("target_user_id", sa.Uuid(), nullable=False),
+        sa.Column("drawing_id", sa.Uuid(), nullable=True),
+        sa.Column("comment_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["action_id"],
+            ["moderation_actions.id"],
+            name=op.f("fk_reports_action_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["comment_id"], ["comments.id"], name=op.f("fk_reports_comment_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["drawing_id"], ["drawings.id"], name=op.f("fk_reports_drawing_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.ForeignKeyConstraint(
+            ["target_user_id"], ["users.id"], name=op.f("fk_reports_target_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_action_id"), "reports", ["action_id"], unique=False)
+    op.create_index(op.f("ix_reports_comment_id"), "reports", ["comment_id"], unique=False)
+    op.create_index(op.f("ix_reports_drawing_id"), "reports", ["drawing_id"], unique=False)
+    op.create_index(
+        "ix_reports_queue",
+        "reports",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_index(op.f("ix_reports_target_user_id"), "reports", ["target_user_id"], unique=False)
+    op.create_index(
+        "uq_reports_open_target_reporter",
+        "reports",
+        ["target_id", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'open'"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        "uq_reports_open_target_reporter",
+        table_name="reports",
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.drop_index(op.f("ix_reports_target_user_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
+    op.drop_index(
+        "ix_reports_queue", table_name="reports", postgresql_where=sa.text("status = 'open'")
+    )
+    op.drop_index(op.f("ix_reports_drawing_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_comment_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_action_id"), table_name="reports")
+    op.drop_table("reports")
     op.drop_index(op.f("ix_notices_user_id_created_at_id"), table_name="notices")
     op.drop_index(op.f("ix_notices_drawing_id"), table_name="notices")
     op.drop_index(op.f("ix_notices_comment_id"), table_name="notices")
     op.drop_index(op.f("ix_notices_actor_id"), table_name="notices")
     op.drop_table("notices")
+    op.drop_index(op.f("ix_moderation_actions_target_user_id"), table_name="moderation_actions")
+    op.drop_index(op.f("ix_moderation_actions_drawing_id"), table_name="moderation_actions")
+    op.drop_index(op.f("ix_moderation_actions_created_at_id"), table_name="moderation_actions")
+    op.drop_index(op.f("ix_moderation_actions_comment_id"), table_name="moderation_actions")
+    op.drop_table("moderation_actions")
     op.drop_index(op.f("ix_theme_posts_local_date_user_id"), table_name="theme_posts")
     op.drop_table("theme_posts")
     op.drop_index(op.f("ix_prize_draw_winners_user_id"), table_name="prize_draw_winners")
@@ -510,15 +591,8 @@ def downgrade() -> None:
     op.drop_table("challenge_drawings")
     op.drop_table("user_achievements")
     op.drop_table("streak_states")
-    op.drop_index(op.f("ix_reports_target_id"), table_name="reports")
-    op.drop_index(op.f("ix_reports_status_created_at_id"), table_name="reports")
-    op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
-    op.drop_table("reports")
     op.drop_index(op.f("ix_prize_draws_run_by"), table_name="prize_draws")
     op.drop_table("prize_draws")
-    op.drop_index(op.f("ix_moderation_actions_target_id"), table_name="moderation_actions")
-    op.drop_index(op.f("ix_moderation_actions_admin_id"), table_name="moderation_actions")
-    op.drop_table("moderation_actions")
     op.drop_index(
         "ix_drawings_gallery", table_name="drawings", postgresql_include=["status", "like_count"]
     )
