@@ -27,6 +27,8 @@ export interface NetworkAdapter {
 
 export type ImageSource = 'library' | 'camera';
 
+export type CropShape = 'free' | 'square';
+
 export interface LocalImage {
   uri: string;
   mimeType: string;
@@ -55,10 +57,7 @@ export type CropImageResult =
 export interface ImageAdapter {
   pickImage(source: ImageSource): Promise<PickImageResult>;
   /** Opens the cropper. Its output is a JPEG of at most 2048 pixels a side. */
-  cropImage(
-    image: LocalImage,
-    shape: 'free' | 'square',
-  ): Promise<CropImageResult>;
+  cropImage(image: LocalImage, shape: CropShape): Promise<CropImageResult>;
 }
 
 /** A value that `FormData.append` sends as a file. */
@@ -77,11 +76,13 @@ export interface DownloadOptions {
  * the app's directory during an update.
  */
 export interface FileAdapter {
+  /** Copies `sourceUri`. `fileName` must not be in use. */
   storeFile(sourceUri: string, fileName: string): Promise<void>;
   getFileUri(fileName: string): Promise<string>;
   listFileNames(): Promise<string[]>;
   /** Resolves for an absent `fileName` too. */
   deleteFile(fileName: string): Promise<void>;
+  /** Rejects when the file at `uri` is missing. */
   createFormPart(uri: string, mimeType: string): Promise<FormFilePart>;
   /** Streams a response into the cache directory. Rejects when aborted. */
   downloadFile(

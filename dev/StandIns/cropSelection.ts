@@ -1,4 +1,4 @@
-import type {CropRect} from '../../types/Adapters';
+import type {CropRect, CropShape} from '../../types/Adapters';
 import {createElement} from './systemDialog';
 
 /** Each edge is a fraction of the image's width or height. */
@@ -56,7 +56,7 @@ const moveEachEdge: DragHandler = (start, deltaX, deltaY) => ({
 export function createCropSelection(
   uri: string,
   {width, height}: ImageBitmap,
-  shape: 'free' | 'square',
+  shape: CropShape,
 ): {element: HTMLElement; getCropRect(): CropRect} {
   const selection = createElement('div', {className: 'crop-selection'});
   const image = createElement('div', {className: 'crop-image'}, selection);
