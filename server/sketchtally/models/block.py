@@ -1,6 +1,7 @@
 from datetime import datetime
+from uuid import UUID
 
-from sqlalchemy import CheckConstraint
+from sqlalchemy import CheckConstraint, CompoundSelect, SQLColumnExpression, select, union_all
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sketchtally.models.base import Base, UserReference
@@ -13,3 +14,11 @@ class Block(Base):
     blocker_id: Mapped[UserReference] = mapped_column(primary_key=True)
     blocked_id: Mapped[UserReference] = mapped_column(primary_key=True, index=True)
     created_at: Mapped[datetime]
+
+
+def select_hidden_user_ids(user_id: UUID | SQLColumnExpression[UUID]) -> CompoundSelect[UUID]:
+    """Select the members whom `user_id` blocks or is blocked by."""
+    return union_all(
+        select(Block.blocked_id).where(Block.blocker_id == user_id),
+        select(Block.blocker_id).where(Block.blocked_id == user_id),
+    )

@@ -235,9 +235,11 @@ def upgrade() -> None:
     op.create_table(
         "streak_states",
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_post_date", sa.Date(), nullable=True),
+        sa.Column("last_run_length", sa.Integer(), server_default="0", nullable=False),
         sa.Column("current_streak", sa.Integer(), server_default="0", nullable=False),
         sa.Column("best_streak", sa.Integer(), server_default="0", nullable=False),
-        sa.Column("last_post_date", sa.Date(), nullable=True),
+        sa.Column("completed_month_count", sa.Integer(), server_default="0", nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_streak_states_user_id")),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_streak_states")),
     )
@@ -323,6 +325,9 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_likes_user_id")),
         sa.PrimaryKeyConstraint("drawing_id", "user_id", name=op.f("pk_likes")),
+    )
+    op.create_index(
+        op.f("ix_likes_drawing_id_created_at"), "likes", ["drawing_id", "created_at"], unique=False
     )
     op.create_index(op.f("ix_likes_user_id"), "likes", ["user_id"], unique=False)
     op.create_table(
@@ -458,13 +463,11 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("actor_id", sa.Uuid(), nullable=True),
         sa.Column("drawing_id", sa.Uuid(), nullable=True),
         sa.Column("comment_id", sa.Uuid(), nullable=True),
         sa.Column("month", sa.Date(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notices_actor_id")),
         sa.ForeignKeyConstraint(
             ["comment_id"], ["comments.id"], name=op.f("fk_notices_comment_id"), ondelete="CASCADE"
         ),
@@ -473,10 +476,25 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notices_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notices")),
+        sa.UniqueConstraint(
+            "drawing_id",
+            "comment_id",
+            "type",
+            "user_id",
+            "month",
+            name="uq_notices_subject",
+            postgresql_nulls_not_distinct=True,
+        ),
     )
-    op.create_index(op.f("ix_notices_actor_id"), "notices", ["actor_id"], unique=False)
     op.create_index(op.f("ix_notices_comment_id"), "notices", ["comment_id"], unique=False)
     op.create_index(op.f("ix_notices_drawing_id"), "notices", ["drawing_id"], unique=False)
+    op.create_index(
+        "ix_notices_unread",
+        "notices",
+        ["user_id", "type"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
     op.create_index(
         op.f("ix_notices_user_id_created_at_id"),
         "notices",
@@ -569,9 +587,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_reports_action_id"), table_name="reports")
     op.drop_table("reports")
     op.drop_index(op.f("ix_notices_user_id_created_at_id"), table_name="notices")
+    op.drop_index(
+        "ix_notices_unread", table_name="notices", postgresql_where=sa.text("read_at IS NULL")
+    )
     op.drop_index(op.f("ix_notices_drawing_id"), table_name="notices")
     op.drop_index(op.f("ix_notices_comment_id"), table_name="notices")
-    op.drop_index(op.f("ix_notices_actor_id"), table_name="notices")
     op.drop_table("notices")
     op.drop_index(op.f("ix_moderation_actions_target_user_id"), table_name="moderation_actions")
     op.drop_index(op.f("ix_moderation_actions_drawing_id"), table_name="moderation_actions")
@@ -583,6 +603,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_prize_draw_winners_user_id"), table_name="prize_draw_winners")
     op.drop_table("prize_draw_winners")
     op.drop_index(op.f("ix_likes_user_id"), table_name="likes")
+    op.drop_index(op.f("ix_likes_drawing_id_created_at"), table_name="likes")
     op.drop_table("likes")
     op.drop_index(op.f("ix_comments_user_id"), table_name="comments")
     op.drop_index(op.f("ix_comments_drawing_id_created_at_id"), table_name="comments")

@@ -1,0 +1,93 @@
+"""Changes to notices."""
+
+from datetime import date, datetime
+from uuid import UUID
+
+from sqlalchemy import func, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sketchtally.core.errors import NotFoundError
+from sketchtally.live_updates.events import NoticesChangedEvent
+from sketchtally.live_updates.service import publish_event
+from sketchtally.models.like import Like
+from sketchtally.models.notice import NOTICE_SUBJECT_CONSTRAINT, Notice, NoticeType
+
+
+async def create_notice(
+    session: AsyncSession,
+    *,
+    user_id: UUID,
+    notice_type: NoticeType,
+    current_time: datetime,
+    drawing_id: UUID | None = None,
+    comment_id: UUID | None = None,
+    month: date | None = None,
+) -> None:
+    """Notify `user_id`. An existing notice of the same subject becomes new and unread again.
+
+    A notice about a comment takes both `comment_id` and the comment's `drawing_id`.
+    """
+    await session.execute(
+        insert(Notice)
+        .values(
+            user_id=user_id,
+            type=notice_type,
+            drawing_id=drawing_id,
+            comment_id=comment_id,
+            month=month,
+            created_at=current_time,
+        )
+        .on_conflict_do_update(
+            constraint=NOTICE_SUBJECT_CONSTRAINT,
+            set_={Notice.created_at: current_time, Notice.read_at: None},
+        )
+    )
+    await publish_event(session, event=NoticesChangedEvent(user_id=user_id))
+
+
+async def reset_like_notice_time(
+    session: AsyncSession, *, drawing_id: UUID, artist_id: UUID
+) -> None:
+    """Date a drawing's like notice by the latest like that remains after a withdrawal."""
+    latest_like_time = (
+        select(func.max(Like.created_at))
+        .where(Like.drawing_id == drawing_id, Like.user_id != artist_id)
+        .scalar_subquery()
+    )
+    await session.execute(
+        update(Notice)
+        .where(
+            Notice.drawing_id == drawing_id,
+            Notice.comment_id.is_(None),
+            Notice.type == NoticeType.DRAWING_LIKED,
+        )
+        .values(created_at=func.coalesce(latest_like_time, Notice.created_at))
+    )
+    await publish_event(session, event=NoticesChangedEvent(user_id=artist_id))
+
+
+async def mark_notices_read(
+    session: AsyncSession, *, user_id: UUID, until: datetime, current_time: datetime
+) -> None:
+    """Mark the notices created at or before `until` as read."""
+    await session.execute(
+        update(Notice)
+        .where(Notice.user_id == user_id, Notice.read_at.is_(None), Notice.created_at <= until)
+        .values(read_at=current_time)
+    )
+    await publish_event(session, event=NoticesChangedEvent(user_id=user_id))
+
+
+async def mark_notice_read(
+    session: AsyncSession, *, user_id: UUID, notice_id: UUID, current_time: datetime
+) -> None:
+    updated_notice_id = await session.scalar(
+        update(Notice)
+        .where(Notice.id == notice_id, Notice.user_id == user_id)
+        .values(read_at=func.coalesce(Notice.read_at, current_time))
+        .returning(Notice.id)
+    )
+    if updated_notice_id is None:
+        raise NotFoundError(f"Notice {notice_id} does not exist")
+    await publish_event(session, event=NoticesChangedEvent(user_id=user_id))
