@@ -3,8 +3,8 @@
 from typing import Protocol
 
 
-class ImageStoreError(Exception):
-    """The image store is unreachable, full or otherwise failing."""
+class ImageStoreError(OSError):
+    """The image store is unreachable, full or otherwise failing. The API answers 503."""
 
 
 class ImageStore(Protocol):

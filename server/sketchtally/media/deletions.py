@@ -1,0 +1,90 @@
+"""Deletes image files. A row in pending_image_deletions lasts until its file is gone."""
+
+import logging
+from collections.abc import Iterable, Sequence
+from datetime import datetime
+
+from sqlalchemy import ARRAY, Text, any_, delete, func, literal, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sketchtally.core.database import run_after_commit
+from sketchtally.media.store import ImageStore, ImageStoreError
+from sketchtally.models.pending_image_deletion import PendingImageDeletion
+
+logger = logging.getLogger(__name__)
+
+RETRY_BATCH_SIZE = 5000
+# After this many failures the store itself is taken to be failing, and the batch is abandoned.
+MAX_FAILURE_COUNT = 5
+
+
+async def schedule_image_deletion(
+    session: AsyncSession,
+    image_store: ImageStore,
+    *,
+    keys: Iterable[str | None],
+    current_time: datetime,
+) -> None:
+    """Delete the files once the transaction has committed. A None in `keys` is skipped."""
+    image_keys = [key for key in keys if key is not None]
+    await add_pending_deletions(session, keys=image_keys, delete_after=current_time)
+
+    async def delete_files() -> None:
+        async with AsyncSession(session.bind) as cleanup_session:
+            await delete_pending_images(cleanup_session, image_store, keys=image_keys)
+            await cleanup_session.commit()
+
+    run_after_commit(session, delete_files)
+
+
+async def retry_image_deletions(
+    session: AsyncSession, image_store: ImageStore, *, current_time: datetime
+) -> None:
+    """Delete the files of failed deletions and of uploads that never committed."""
+    keys = await session.scalars(
+        select(PendingImageDeletion.image_key)
+        .where(PendingImageDeletion.delete_after <= current_time)
+        # Newest first, so that files that can never be deleted do not block the rest.
+        .order_by(PendingImageDeletion.delete_after.desc())
+        .limit(RETRY_BATCH_SIZE)
+    )
+    await delete_pending_images(session, image_store, keys=keys.all())
+
+
+async def delete_pending_images(
+    session: AsyncSession, image_store: ImageStore, *, keys: Sequence[str]
+) -> None:
+    """Delete the files now. A key whose deletion fails stays pending."""
+    deleted_keys = []
+    failure_count = 0
+    for key in keys:
+        try:
+            await image_store.delete_image(key)
+            deleted_keys.append(key)
+        except ImageStoreError as error:
+            logger.warning("Image deletion failed and stays pending: %s", error)
+            failure_count += 1
+            if failure_count == MAX_FAILURE_COUNT:
+                break
+    await remove_pending_deletions(session, keys=deleted_keys)
+
+
+async def add_pending_deletions(
+    session: AsyncSession, *, keys: Sequence[str], delete_after: datetime
+) -> None:
+    # One array parameter, because a statement takes at most 32,767 parameters.
+    rows = select(func.unnest(literal(keys, ARRAY(Text))), literal(delete_after))
+    await session.execute(
+        insert(PendingImageDeletion)
+        .from_select(["image_key", "delete_after"], rows)
+        .on_conflict_do_nothing()
+    )
+
+
+async def remove_pending_deletions(session: AsyncSession, *, keys: Sequence[str]) -> None:
+    await session.execute(
+        delete(PendingImageDeletion).where(
+            PendingImageDeletion.image_key == any_(literal(keys, ARRAY(Text)))
+        )
+    )

@@ -1,0 +1,1 @@
+"""Converts an uploaded image file to the JPEG files that are stored. No I/O, no database."""
