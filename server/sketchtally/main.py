@@ -28,6 +28,7 @@ from sketchtally.health.router import router as health_router
 from sketchtally.jobs.scheduler import run_scheduler
 from sketchtally.likes.router import router as likes_router
 from sketchtally.live_updates.router import router as live_updates_router
+from sketchtally.live_updates.router import webhooks as live_update_webhooks
 from sketchtally.media.router import router as media_router
 from sketchtally.media.store import ImageStore
 from sketchtally.notices.router import router as notices_router
@@ -67,6 +68,7 @@ def create_app(
         title="Sketchtally",
         version=version("sketchtally"),
         lifespan=_run_background_services,
+        webhooks=live_update_webhooks,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         generate_unique_id_function=lambda route: to_camel(route.name),
         # The interactive documentation pages load their scripts from a third-party host.
