@@ -4,6 +4,7 @@ import asyncio
 from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import TypeVar
+from uuid import UUID
 
 import click
 import uvicorn
@@ -14,9 +15,10 @@ from sqlalchemy import update
 
 from sketchtally.auth.email_addresses import normalize_email
 from sketchtally.core.clock import SystemClock
-from sketchtally.core.database import create_database_engine
+from sketchtally.core.database import open_standalone_transaction
 from sketchtally.core.logs import configure_logging
 from sketchtally.core.mailer import SmtpMailer
+from sketchtally.core.server_options import build_server_options
 from sketchtally.core.settings import DatabaseSettings, Settings
 from sketchtally.main import create_app
 from sketchtally.media.store_factory import create_image_store
@@ -53,10 +55,7 @@ def run_server(host: str, port: int, workers: int) -> None:
         host=host,
         port=port,
         workers=workers,
-        forwarded_allow_ips=settings.trusted_proxies,
-        log_config=None,
-        access_log=False,
-        server_header=False,
+        **build_server_options(settings),
     )
 
 
@@ -108,19 +107,14 @@ def _load_settings(settings_class: type[SettingsT]) -> SettingsT:
 def _set_role(email: str, role: Role) -> None:
     database_url = _load_settings(DatabaseSettings).database_url
     with report_connection_errors():
-        row_count = asyncio.run(_update_role(database_url, email, role))
-    if row_count == 0:
+        user_id = asyncio.run(_update_role(database_url, email, role))
+    if user_id is None:
         raise click.ClickException(f"No account has the address {email}. Sign in with it first.")
     click.echo(f"{email} now has the role {role}.")
 
 
-async def _update_role(database_url: str, email: str, role: Role) -> int:
-    engine = create_database_engine(database_url)
-    try:
-        async with engine.begin() as connection:
-            result = await connection.execute(
-                update(User).where(User.email == email).values(role=role)
-            )
-            return result.rowcount
-    finally:
-        await engine.dispose()
+async def _update_role(database_url: str, email: str, role: Role) -> UUID | None:
+    async with open_standalone_transaction(database_url) as session:
+        return await session.scalar(
+            update(User).where(User.email == email).values(role=role).returning(User.id)
+        )

@@ -20,9 +20,8 @@ from sketchtally.main import create_app
 from sketchtally.models.auth_session import AuthSession
 from sketchtally.models.base import Base
 from sketchtally.models.user import Role, User
+from test.clients import BASE_URL, create_client
 from test.fake_image_store import FakeImageStore
-
-BASE_URL = "http://testserver"
 
 
 @pytest.fixture(scope="session")
@@ -104,12 +103,6 @@ async def app(settings, clock, mailer, image_store):
     app = create_app(settings, clock, mailer, image_store)
     yield app
     await app.state.engine.dispose()
-
-
-def create_client(app, *, auth=None, client_ip="127.0.0.1"):
-    """Create a client that calls `app` in process. It opens no socket, so it needs no closing."""
-    transport = httpx.ASGITransport(app, client=(client_ip, 50000))
-    return httpx.AsyncClient(transport=transport, base_url=BASE_URL, auth=auth)
 
 
 @pytest.fixture

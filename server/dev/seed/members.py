@@ -1,8 +1,11 @@
 from dataclasses import dataclass
 from datetime import timedelta
+from io import BytesIO
 
-from dev.seed.context import SeedContext
+from dev.seed.context import SeedContext, read_sample_image
 from sketchtally.core.dates import get_local_date
+from sketchtally.media.images.conversion import convert_image
+from sketchtally.media.keys import generate_image_key
 from sketchtally.models.user import Role, User
 
 # Longer than the seeded posting history, so that no post predates its artist.
@@ -26,15 +29,15 @@ SAMPLE_MEMBERS = (
         "moss_ink",
         "moss@example.com",
         "Europe/Berlin",
-        "fern",
-        "Ferns, fungi and fineliners. One page before breakfast.",
+        "head-curls",
+        "Ink and watercolour before work. Mostly plants, sometimes people.",
         login_description="Member with a running streak",
     ),
     SampleMember(
         "citrus_88",
         "citrus@example.com",
         "Europe/Madrid",
-        "lemons",
+        "head-bun",
         "Painting whatever is in the fruit bowl.",
         login_description="Another member, for likes and comments",
     ),
@@ -42,21 +45,21 @@ SAMPLE_MEMBERS = (
         "bluewash",
         "bluewash@example.com",
         "Europe/London",
-        "mountains",
+        "head-bob",
         "Watercolour skies, mostly from the train.",
     ),
     SampleMember(
         "dry_brush",
         "drybrush@example.com",
         "America/Chicago",
-        "pines",
+        "head-glasses",
         "Back at it after twenty years away.",
     ),
     SampleMember(
         "gesso",
         "gesso@example.com",
         "America/New_York",
-        "head-glasses",
+        "pears",
         "Working through 100 heads. Ears are hard.",
     ),
     SampleMember(
@@ -122,5 +125,9 @@ async def seed_members(context: SeedContext) -> None:
             created_at=created_at,
             joined_on=get_local_date(created_at, sample.time_zone),
         )
+        if sample.avatar_name:
+            user.avatar_key = generate_image_key()
+            avatar = convert_image(BytesIO(read_sample_image(sample.avatar_name)))
+            await context.image_store.write_image(user.avatar_key, avatar.thumbnail_content)
         context.session.add(user)
         context.members_by_handle[sample.handle] = user

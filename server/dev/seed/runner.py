@@ -10,7 +10,7 @@ from dev.seed.members import seed_members
 from dev.seed.moderation import seed_moderation
 from dev.seed.prize_draws import seed_prize_draws
 from dev.seed.themes import seed_themes
-from sketchtally.core.database import SessionFactory, open_transaction
+from sketchtally.core.database import open_standalone_transaction
 from sketchtally.media.store import ImageStore
 from sketchtally.models.user import User
 
@@ -26,9 +26,9 @@ _SEED_STEPS = (
 
 
 async def seed_database_if_empty(
-    session_factory: SessionFactory, *, image_store: ImageStore, current_time: datetime
+    database_url: str, *, image_store: ImageStore, current_time: datetime
 ) -> None:
-    async with open_transaction(session_factory) as session:
+    async with open_standalone_transaction(database_url) as session:
         if await session.scalar(select(User.id).limit(1)):
             return
         context = SeedContext(session, image_store, current_time)

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from pydantic import SecretStr
-from sqlalchemy import case
+from sqlalchemy import case, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -24,6 +24,9 @@ class RateLimit:
     window: timedelta
     # Restarts the window at the last allowed event, so that the refusal lasts a whole window.
     is_lockout: bool = False
+
+    def compute_key_hash(self, secret_key: SecretStr) -> str:
+        return compute_keyed_hash(secret_key, self.name, self.subject)
 
 
 async def consume_rate_limits(
@@ -46,6 +49,19 @@ async def consume_rate_limits(
         )
 
 
+async def refund_rate_limits(
+    session: AsyncSession, *limits: RateLimit, secret_key: SecretStr
+) -> None:
+    """Uncount an event that `consume_rate_limits` counted."""
+    # One statement per counter keeps the lock order of `consume_rate_limits`.
+    for limit in limits:
+        await session.execute(
+            update(RateLimitCounter)
+            .where(RateLimitCounter.key_hash == limit.compute_key_hash(secret_key))
+            .values(event_count=RateLimitCounter.event_count - 1)
+        )
+
+
 async def _increment_counter(
     session: AsyncSession, limit: RateLimit, secret_key: SecretStr, current_time: datetime
 ) -> tuple[int, datetime]:
@@ -58,7 +74,7 @@ async def _increment_counter(
     result = await session.execute(
         insert(RateLimitCounter)
         .values(
-            key_hash=compute_keyed_hash(secret_key, limit.name, limit.subject),
+            key_hash=limit.compute_key_hash(secret_key),
             event_count=1,
             expires_at=window_end,
         )

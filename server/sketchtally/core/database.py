@@ -53,3 +53,14 @@ async def open_transaction(session_factory: SessionFactory) -> AsyncIterator[Asy
         except Exception:
             # The transaction is committed, so the caller must still see a success.
             logger.exception("After-commit callback failed")
+
+
+@asynccontextmanager
+async def open_standalone_transaction(database_url: str) -> AsyncIterator[AsyncSession]:
+    """Run `open_transaction` on its own connection, for a command that has no application."""
+    engine = create_database_engine(database_url)
+    try:
+        async with open_transaction(create_session_factory(engine)) as session:
+            yield session
+    finally:
+        await engine.dispose()

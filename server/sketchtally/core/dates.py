@@ -2,7 +2,7 @@
 
 import calendar
 import re
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from typing import Annotated
 from zoneinfo import ZoneInfo, available_timezones
 
@@ -17,6 +17,11 @@ _MONTH_PATTERN = "^[12][0-9]{3}-(0[1-9]|1[0-2])$"
 
 def get_local_date(instant: datetime, time_zone: str) -> date:
     return instant.astimezone(ZoneInfo(time_zone)).date()
+
+
+def get_utc_offset_minutes(instant: datetime, time_zone: str) -> int:
+    offset = instant.astimezone(ZoneInfo(time_zone)).utcoffset() or timedelta()
+    return offset // timedelta(minutes=1)
 
 
 def is_weekday(day: date) -> bool:

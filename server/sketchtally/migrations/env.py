@@ -5,7 +5,7 @@ import asyncio
 from alembic import context
 from sqlalchemy import Connection
 
-from sketchtally.core.database import create_database_engine
+from sketchtally.core.database import open_standalone_transaction
 from sketchtally.core.settings import DatabaseSettings
 from sketchtally.models.base import Base
 
@@ -18,12 +18,9 @@ def run_migrations(connection: Connection) -> None:
 
 async def connect_and_run_migrations() -> None:
     database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
-    engine = create_database_engine(database_url)
-    try:
-        async with engine.connect() as connection:
-            await connection.run_sync(run_migrations)
-    finally:
-        await engine.dispose()
+    async with open_standalone_transaction(database_url) as session:
+        connection = await session.connection()
+        await connection.run_sync(run_migrations)
 
 
 asyncio.run(connect_and_run_migrations())

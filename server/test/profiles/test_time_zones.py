@@ -1,0 +1,22 @@
+import pytest
+
+
+async def get_offsets_by_name(client):
+    items = (await client.get("/time-zones")).json()["items"]
+    return {item["name"]: item["utcOffsetMinutes"] for item in items}
+
+
+@pytest.mark.parametrize(
+    ("instant", "expected_offset"), [("2027-01-13T12:00Z", -360), ("2027-07-13T12:00Z", -300)]
+)
+async def test_offsets_follow_daylight_saving_time(client, clock, instant, expected_offset):
+    clock.set_time(instant)
+
+    assert (await get_offsets_by_name(client))["America/Chicago"] == expected_offset
+
+
+async def test_list_has_current_names_and_no_aliases(client):
+    names = (await get_offsets_by_name(client)).keys()
+
+    assert names >= {"Asia/Kolkata", "Europe/Amsterdam", "UTC"}
+    assert names.isdisjoint({"Asia/Calcutta", "US/Eastern", "Etc/GMT+5"})
