@@ -12,7 +12,7 @@ from sketchtally.live_updates.service import publish_event
 from sketchtally.models.drawing import Drawing
 from sketchtally.models.like import Like
 from sketchtally.models.notice import NoticeType
-from sketchtally.notices.service import create_notice, reset_like_notice_time
+from sketchtally.notices.service import create_notice, reset_like_notice_times
 
 
 async def create_like(
@@ -47,7 +47,7 @@ async def delete_like(session: AsyncSession, *, drawing_id: UUID, user_id: UUID)
     )
     if deleted_like:
         await _change_like_count(session, drawing, difference=-1)
-        await reset_like_notice_time(session, drawing_id=drawing_id, artist_id=drawing.user_id)
+        await reset_like_notice_times(session, drawing_ids=[drawing_id])
     return LikeState(like_count=drawing.like_count, is_liked=False)
 
 

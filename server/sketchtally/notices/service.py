@@ -1,15 +1,16 @@
 """Changes to notices."""
 
+from collections.abc import Collection
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import ARRAY, Uuid, any_, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.core.errors import NotFoundError
 from sketchtally.live_updates.events import NoticesChangedEvent
-from sketchtally.live_updates.service import publish_event
+from sketchtally.live_updates.service import publish_event, publish_events
 from sketchtally.models.like import Like
 from sketchtally.models.notice import NOTICE_SUBJECT_CONSTRAINT, Notice, NoticeType
 
@@ -46,25 +47,25 @@ async def create_notice(
     await publish_event(session, event=NoticesChangedEvent(user_id=user_id))
 
 
-async def reset_like_notice_time(
-    session: AsyncSession, *, drawing_id: UUID, artist_id: UUID
-) -> None:
-    """Date a drawing's like notice by the latest like that remains after a withdrawal."""
+async def reset_like_notice_times(session: AsyncSession, *, drawing_ids: Collection[UUID]) -> None:
+    """Date each drawing's like notice by the latest like that remains after a withdrawal."""
     latest_like_time = (
         select(func.max(Like.created_at))
-        .where(Like.drawing_id == drawing_id, Like.user_id != artist_id)
+        .where(Like.drawing_id == Notice.drawing_id, Like.user_id != Notice.user_id)
         .scalar_subquery()
     )
-    await session.execute(
+    user_ids = await session.scalars(
         update(Notice)
         .where(
-            Notice.drawing_id == drawing_id,
+            Notice.drawing_id == any_(literal(list(drawing_ids), ARRAY(Uuid))),
             Notice.comment_id.is_(None),
             Notice.type == NoticeType.DRAWING_LIKED,
         )
         .values(created_at=func.coalesce(latest_like_time, Notice.created_at))
+        .returning(Notice.user_id)
     )
-    await publish_event(session, event=NoticesChangedEvent(user_id=artist_id))
+    events = [NoticesChangedEvent(user_id=user_id) for user_id in set(user_ids)]
+    await publish_events(session, events=events)
 
 
 async def mark_notices_read(
