@@ -9,6 +9,12 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "job_runs",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("interval_start", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_job_runs")),
+    )
+    op.create_table(
         "pending_image_deletions",
         sa.Column("image_key", sa.Text(), nullable=False),
         sa.Column("delete_after", sa.DateTime(timezone=True), nullable=False),
@@ -652,3 +658,4 @@ def downgrade() -> None:
         op.f("ix_pending_image_deletions_delete_after"), table_name="pending_image_deletions"
     )
     op.drop_table("pending_image_deletions")
+    op.drop_table("job_runs")
