@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.core.errors import ErrorCode, InvalidInputError
 from sketchtally.core.schemas import Schema
+from sketchtally.core.text import normalize_text
 
 PAGE_SIZE = 20
 
@@ -21,6 +22,7 @@ AnySelect = Select[*tuple[Any, ...]]
 
 _CURSOR_SEPARATOR = "|"
 _CURSOR_PARSERS: dict[type, Callable[[str], object]] = {
+    str: normalize_text,
     UUID: UUID,
     date: date.fromisoformat,
     datetime: lambda text: datetime.fromisoformat(text).astimezone(UTC),
@@ -35,18 +37,18 @@ class Page(Schema, Generic[ItemT]):
 class KeysetQuery:
     """A select that is read one page at a time.
 
-    `sort_columns` are timestamps, dates or UUIDs that together identify a row. For a hot read,
-    create the query once at module level and pass its `bindparam` values as `parameters`.
+    `sort_columns` are timestamps, dates, handles or UUIDs that together identify a row. For a hot
+    read, create the query at module level and pass its `bindparam` values as `parameters`.
     """
 
     def __init__(
         self,
         statement: AnySelect,
         *,
-        sort_columns: Sequence[SQLColumnExpression[date | UUID]],
+        sort_columns: Sequence[SQLColumnExpression[str | date | UUID]],
         is_descending: bool = True,
     ) -> None:
-        labels: list[Label[date | UUID]] = [
+        labels: list[Label[str | date | UUID]] = [
             column.label(f"sort_key_{index}") for index, column in enumerate(sort_columns)
         ]
         self._cursor_parameters = [
