@@ -55,6 +55,11 @@ _SELECT_VISIBLE_DRAWING = _SELECT_DRAWINGS.where(
 )
 
 
+class DrawingNotFoundError(NotFoundError):
+    def __init__(self, drawing_id: UUID) -> None:
+        super().__init__(f"Drawing {drawing_id} does not exist")
+
+
 def select_drawings() -> AnySelect:
     """Select the columns of `DrawingResponse`, unfiltered. It takes the "viewer_id" parameter."""
     return _SELECT_DRAWINGS
@@ -78,5 +83,5 @@ async def get_visible_drawing(
     parameters = {"drawing_id": drawing_id, "viewer_id": viewer_id}
     row = (await session.execute(_SELECT_VISIBLE_DRAWING, parameters)).first()
     if row is None:
-        raise NotFoundError(f"Drawing {drawing_id} does not exist")
+        raise DrawingNotFoundError(drawing_id)
     return build_drawing_response(row)

@@ -1,10 +1,44 @@
 from datetime import date, datetime
+from typing import Annotated
 from uuid import UUID
 
+from pydantic import Field
+
+from sketchtally.achievements.schemas import AchievementResponse
+from sketchtally.challenges.schemas import CompletedChallenge
 from sketchtally.core.dates import Month
 from sketchtally.core.schemas import Schema
+from sketchtally.core.text import UserText
+from sketchtally.media.schemas import ImageForm
 from sketchtally.models.base import ContentStatus
+from sketchtally.models.drawing import (
+    CAPTION_MAX_LENGTH,
+    CLIENT_UPLOAD_ID_MAX_LENGTH,
+    TITLE_MAX_LENGTH,
+)
 from sketchtally.users.schemas import MemberSummary
+
+MAX_CHALLENGE_ID_COUNT = 200
+
+Title = Annotated[str, UserText(max_length=TITLE_MAX_LENGTH)]
+Caption = Annotated[str, UserText(max_length=CAPTION_MAX_LENGTH)]
+ClientUploadId = Annotated[str, UserText(min_length=1, max_length=CLIENT_UPLOAD_ID_MAX_LENGTH)]
+
+
+class DrawingForm(ImageForm):
+    title: Title = ""
+    caption: Caption = ""
+    local_date: date
+    theme_ticked: bool = False
+    challenge_ids: list[UUID] = Field(default=[], max_length=MAX_CHALLENGE_ID_COUNT)
+    client_upload_id: ClientUploadId | None = None
+
+
+class DrawingUpdate(Schema):
+    """An absent or null field keeps its value."""
+
+    title: Title | None = None
+    caption: Caption | None = None
 
 
 class DrawingResponse(Schema):
@@ -27,3 +61,12 @@ class DrawingResponse(Schema):
     status: ContentStatus
     created_at: datetime
     artist: MemberSummary
+
+
+class PostedDrawingResponse(DrawingResponse):
+    """A new drawing and its effects on the member's streak, achievements and challenges."""
+
+    current_streak: int
+    earned_achievements: list[AchievementResponse]
+    completed_challenges: list[CompletedChallenge]
+    skipped_challenge_ids: list[UUID]
