@@ -10,6 +10,9 @@ class FakeMailer:
         self.codes_by_email: dict[str, str] = {}
         self.last_recipient: str | None = None
 
+    def get_last_code(self) -> str | None:
+        return self.last_recipient and self.codes_by_email[self.last_recipient]
+
     async def send_mail(self, mail: Mail) -> None:
         [code] = re.findall(r"\d{6}", mail.subject)
         self.codes_by_email[mail.recipient] = code

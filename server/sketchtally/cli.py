@@ -12,6 +12,7 @@ from asyncpg import PostgresError
 from fastapi import FastAPI
 from pydantic import ValidationError
 from sqlalchemy import update
+from sqlalchemy.exc import DBAPIError
 
 from sketchtally.auth.email_addresses import normalize_email
 from sketchtally.core.clock import SystemClock
@@ -86,9 +87,10 @@ def report_connection_errors() -> Iterator[None]:
     """Report a failed database connection in one line instead of a traceback."""
     try:
         yield
-    except (OSError, PostgresError) as error:
+    except (OSError, PostgresError, DBAPIError) as error:
+        reason = error.orig if isinstance(error, DBAPIError) else error
         raise click.ClickException(
-            f"Cannot use PostgreSQL ({error}). "
+            f"Cannot use PostgreSQL ({reason}). "
             "Set DATABASE_URL, for example to postgresql://user:password@localhost:5432/sketchtally"
         ) from error
 

@@ -5,7 +5,6 @@ import reprlib
 from collections.abc import Mapping
 from http import HTTPStatus
 
-from asyncpg import PostgresError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -37,8 +36,8 @@ def add_error_handlers(app: FastAPI) -> None:
     app.exception_handler(RequestValidationError)(_handle_validation_error)
     app.exception_handler(HTTPException)(_handle_framework_error)
     app.exception_handler(DBAPIError)(_handle_database_error)
-    # SQLAlchemy does not wrap the OSError or PostgresError of a failed connection attempt.
-    for error_class in (OSError, PostgresError, PoolTimeoutError):
+    # SQLAlchemy does not wrap the OSError of a failed connection attempt.
+    for error_class in (OSError, PoolTimeoutError):
         app.exception_handler(error_class)(_handle_unavailable_service)
     app.exception_handler(Exception)(_handle_unexpected_error)
 
@@ -74,7 +73,8 @@ async def _handle_framework_error(_request: Request, error: HTTPException) -> JS
 
 
 async def _handle_database_error(request: Request, error: DBAPIError) -> JSONResponse:
-    if not error.connection_invalidated:
+    # An error without a statement comes from connecting.
+    if error.statement is not None and not error.connection_invalidated:
         raise error
     return await _handle_unavailable_service(request, error)
 

@@ -11,7 +11,7 @@ async def verify_code(client, code, email=EMAIL):
 
 async def receive_code(client, mailer, email=EMAIL):
     (await request_code(client, email)).raise_for_status()
-    return mailer.codes_by_email[mailer.last_recipient]
+    return mailer.get_last_code()
 
 
 async def sign_in(client, mailer, email=EMAIL):

@@ -1,0 +1,15 @@
+import pytest
+
+from test.server_process import build_production_environment
+from test.smtp_server import run_smtp_server
+
+
+@pytest.fixture
+async def inbox():
+    async with run_smtp_server() as inbox:
+        yield inbox
+
+
+@pytest.fixture
+def environment(settings, inbox):
+    return build_production_environment(settings, SMTP_PORT=inbox.port)

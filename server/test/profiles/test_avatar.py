@@ -1,0 +1,55 @@
+import json
+
+from test.media.image_files import (
+    METADATA_MARKER,
+    build_jpeg,
+    build_jpeg_with_location,
+    decode_image,
+)
+
+
+async def upload_avatar(member, content, **fields):
+    return await member.client.put(
+        "/me/avatar", files={"image": ("avatar.jpg", content)}, data=fields
+    )
+
+
+async def test_avatar_is_cropped_and_served_to_visitors(member, client):
+    crop_rect = json.dumps({"x": 0, "y": 0, "width": 40, "height": 40})
+
+    profile = (await upload_avatar(member, build_jpeg(), cropRect=crop_rect)).json()
+
+    assert decode_image((await client.get(profile["avatarUrl"])).content).size == (40, 40)
+
+
+async def test_avatar_keeps_no_location(member, image_store):
+    await upload_avatar(member, build_jpeg_with_location())
+
+    [content] = image_store.images.values()
+    assert METADATA_MARKER not in content
+
+
+async def test_new_avatar_deletes_the_previous_file(member, image_store):
+    await upload_avatar(member, build_jpeg())
+
+    profile = (await upload_avatar(member, build_jpeg())).json()
+
+    assert [f"/media/{key}" for key in image_store.images] == [profile["avatarUrl"]]
+
+
+async def test_unreadable_image_keeps_the_current_avatar(member):
+    profile = (await upload_avatar(member, build_jpeg())).json()
+
+    response = await upload_avatar(member, b"not an image")
+
+    assert response.json()["code"] == "image_not_readable"
+    assert (await member.client.get("/me")).json() == profile
+
+
+async def test_deleting_the_avatar_deletes_its_file(member, image_store):
+    await upload_avatar(member, build_jpeg())
+
+    response = await member.client.delete("/me/avatar")
+
+    assert response.json()["avatarUrl"] is None
+    assert image_store.images == {}
