@@ -1,45 +1,30 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
-
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
+import {ErrorBoundary} from 'react-error-boundary';
+import {StatusBar} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
+  initialWindowMetrics,
   SafeAreaProvider,
-  useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import AppLoader, {type AppProps} from './components/App/AppLoader';
+import CrashScreen from './components/App/CrashScreen';
+import {createThemedStyles, useIsDarkMode} from './styles/theme';
 
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
+export default function App(props: AppProps) {
+  const styles = useStyles();
   return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar
+          barStyle={useIsDarkMode() ? 'light-content' : 'dark-content'}
+        />
+        <ErrorBoundary FallbackComponent={CrashScreen}>
+          <AppLoader {...props} />
+        </ErrorBoundary>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }
 
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
-  return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;
+const useStyles = createThemedStyles(colors => ({
+  root: {flex: 1, backgroundColor: colors.background},
+}));

@@ -1,0 +1,31 @@
+import {Text, type TextProps} from 'react-native';
+import type {ColorName} from '../../styles/colors';
+import {useColors} from '../../styles/theme';
+import {type TextVariant, typography} from '../../styles/typography';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+export default function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: Props) {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      style={[
+        typography[variant],
+        {color: colors[color], textAlign: align},
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

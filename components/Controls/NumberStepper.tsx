@@ -1,0 +1,69 @@
+import {faMinus} from '@fortawesome/free-solid-svg-icons/faMinus';
+import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
+import {TextInput, View} from 'react-native';
+import {MIN_TOUCH_SIZE} from '../../styles/layout';
+import {createThemedStyles} from '../../styles/theme';
+import IconButton from './IconButton';
+
+interface Props {
+  label: string;
+  /** The typed text. The buttons keep it in range; the form validates typing. */
+  value: string;
+  minimum: number;
+  maximum: number;
+  onChange(value: string): void;
+}
+
+export default function NumberStepper({
+  label,
+  value,
+  minimum,
+  maximum,
+  onChange,
+}: Props) {
+  const styles = useStyles();
+  const numericValue = Math.trunc(Number(value)) || 0;
+
+  function addStep(step: number): void {
+    onChange(String(Math.min(maximum, Math.max(minimum, numericValue + step))));
+  }
+
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon={faMinus}
+        label={`Decrease ${label.toLowerCase()}`}
+        isDisabled={numericValue <= minimum}
+        onPress={() => addStep(-1)}
+      />
+      <TextInput
+        aria-label={label}
+        value={value}
+        onChangeText={onChange}
+        inputMode="numeric"
+        maxFontSizeMultiplier={1.2}
+        selectTextOnFocus
+        style={styles.input}
+      />
+      <IconButton
+        icon={faPlus}
+        label={`Increase ${label.toLowerCase()}`}
+        isDisabled={numericValue >= maximum}
+        onPress={() => addStep(1)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {flexDirection: 'row', alignItems: 'center'},
+  input: {
+    width: 68,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
+    color: colors.text,
+    fontSize: 22,
+    fontWeight: '700',
+    textAlign: 'center',
+  },
+}));

@@ -1,0 +1,78 @@
+import {faEarthEurope} from '@fortawesome/free-solid-svg-icons/faEarthEurope';
+import {faSignature} from '@fortawesome/free-solid-svg-icons/faSignature';
+import {useForm} from 'react-hook-form';
+import {isTransientError} from '../../../lib/Helpers/errorHelper';
+import {getErrorMessage} from '../../../lib/Helpers/errorMessageHelper';
+import {getHandleError} from '../../../lib/Helpers/signInHelper';
+import {TEXT_LIMITS} from '../../../lib/Helpers/textHelper';
+import {useServices} from '../../../lib/Hooks/useServices';
+import {useChooseHandle} from '../../../lib/Hooks/useSignIn';
+import AppText from '../../Controls/AppText';
+import Button from '../../Controls/Button';
+import FormTextField from '../../Controls/FormTextField';
+import IconCircle from '../../Controls/IconCircle';
+import ListGroup from '../../Controls/ListGroup';
+import ListRow from '../../Controls/ListRow';
+import SignInLayout from './SignInLayout';
+
+interface Props {
+  onChangeEmail(): void;
+}
+
+export default function HandleStep({onChangeEmail}: Props) {
+  const {adapters, session} = useServices();
+  const {error, isPending, mutate, reset} = useChooseHandle();
+  const {control, handleSubmit, watch} = useForm({
+    defaultValues: {handle: '', timeZone: adapters.clock.getDeviceTimeZone()},
+  });
+  const submitHandle = handleSubmit(({handle, timeZone}) =>
+    mutate({handle: handle.trim(), timeZone}),
+  );
+
+  function changeEmail(): void {
+    onChangeEmail();
+    session.signOut();
+  }
+
+  return (
+    <SignInLayout>
+      <IconCircle icon={faSignature} size={60} />
+      <AppText role="heading" variant="title">
+        Sign your work
+      </AppText>
+      <AppText color="textSecondary">
+        Your handle appears on your drawings and names your gallery.
+      </AppText>
+      <FormTextField
+        control={control}
+        name="handle"
+        label="Handle"
+        hint="3 to 20 letters, digits or underscores"
+        characterLimit={TEXT_LIMITS.handle}
+        requiredMessage="Choose a handle"
+        validateText={getHandleError}
+        error={error && getErrorMessage(error)}
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        enterKeyHint="done"
+        onChangeText={() => error && reset()}
+        onSubmitEditing={submitHandle}
+      />
+      <ListGroup>
+        <ListRow
+          icon={faEarthEurope}
+          label="Time zone"
+          description="Your day ends at midnight here"
+          value={watch('timeZone')}
+        />
+      </ListGroup>
+      <Button
+        label={isTransientError(error) ? 'Try again' : 'Start drawing'}
+        isLoading={isPending}
+        onPress={submitHandle}
+      />
+      <Button label="Use another email" variant="link" onPress={changeEmail} />
+    </SignInLayout>
+  );
+}

@@ -1,0 +1,60 @@
+import {useEffect, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {useServices} from '../../../lib/Hooks/useServices';
+import {useRequestCode} from '../../../lib/Hooks/useSignIn';
+import {spacing} from '../../../styles/layout';
+import AppText from '../../Controls/AppText';
+import Button from '../../Controls/Button';
+
+const RESEND_DELAY_SECONDS = 30;
+
+interface Props {
+  email: string;
+  onSent(): void;
+}
+
+export default function ResendCodeButton({email, onSent}: Props) {
+  const {dialogs} = useServices();
+  const {isPending, mutate} = useRequestCode();
+  const [remainingSeconds, setRemainingSeconds] =
+    useState(RESEND_DELAY_SECONDS);
+
+  useEffect(() => {
+    if (remainingSeconds === 0) {
+      return;
+    }
+    const timer = setTimeout(
+      () => setRemainingSeconds(remainingSeconds - 1),
+      1000,
+    );
+    return () => clearTimeout(timer);
+  }, [remainingSeconds]);
+
+  function resendCode(): void {
+    mutate(email, {
+      onError: dialogs.showError,
+      onSuccess() {
+        dialogs.showToast('We sent a new code');
+        setRemainingSeconds(RESEND_DELAY_SECONDS);
+        onSent();
+      },
+    });
+  }
+
+  return remainingSeconds > 0 ? (
+    <AppText color="textSecondary" align="center" style={styles.countdown}>
+      Send a new code in 0:{String(remainingSeconds).padStart(2, '0')}
+    </AppText>
+  ) : (
+    <Button
+      label="Send a new code"
+      variant="link"
+      isLoading={isPending}
+      onPress={resendCode}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  countdown: {paddingVertical: spacing.small, fontVariant: ['tabular-nums']},
+});

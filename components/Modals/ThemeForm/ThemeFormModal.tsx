@@ -1,0 +1,3 @@
+export default function ThemeFormModal() {
+  return null;
+}

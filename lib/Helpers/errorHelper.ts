@@ -1,0 +1,41 @@
+import type {ErrorCode} from '../../types/ApiSchema';
+
+/** The server answered with an error status. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: ErrorCode,
+    message: string,
+    readonly retryAfterSeconds: number | null = null,
+  ) {
+    super(message);
+  }
+}
+
+/** No response arrived: no connection, an unreachable server or a timeout. */
+export class NetworkError extends Error {}
+
+/** Builds an `ApiError` from a parsed response `body`, which a proxy may have written. */
+export function createApiError(
+  status: number,
+  body: unknown,
+  retryAfterHeader?: string | null,
+): ApiError {
+  const {
+    code = status === 413 ? 'request_too_large' : 'internal_error',
+    message = `Request failed with status=${status}`,
+  } = (body ?? {}) as {code?: ErrorCode; message?: string};
+  return new ApiError(status, code, message, Number(retryAfterHeader) || null);
+}
+
+export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+/** True when the same request may succeed if it is repeated. */
+export function isTransientError(error: unknown): boolean {
+  return (
+    error instanceof NetworkError ||
+    (error instanceof ApiError && error.status >= 500)
+  );
+}

@@ -1,0 +1,38 @@
+import {createServices} from '../../lib/Services/appServices';
+import {SESSION_STORAGE_KEY} from '../../lib/Services/sessionService';
+import {createFakeAdapters} from './fakeAdapters';
+import {API_URL, installFakeServer} from './fakeServer';
+
+export const MEMBER_PROFILE = {
+  id: '00000000-0000-4000-8000-000000000001',
+  email: 'moss@example.com',
+  handle: 'moss_ink',
+  bio: '',
+  avatarUrl: null,
+  timeZone: 'UTC',
+  utcOffsetMinutes: 0,
+  role: 'member',
+  reminderTime: null,
+  isSuspended: false,
+};
+
+/** Starts the real services on fake adapters and a fake server. `profile: null` stores no session. */
+export async function createTestServices({
+  profile = MEMBER_PROFILE,
+  handlers = {},
+  adapters = createFakeAdapters(),
+} = {}) {
+  const server = installFakeServer(handlers);
+  if (profile) {
+    const session = {
+      accessToken: 'access-1',
+      refreshToken: 'refresh-1',
+      profile,
+    };
+    await adapters.secureStorage.setItem(
+      SESSION_STORAGE_KEY,
+      JSON.stringify(session),
+    );
+  }
+  return {...(await createServices(adapters, API_URL)), adapters, server};
+}
