@@ -1,0 +1,27 @@
+import {defineConfig} from '@playwright/test';
+import which from 'which';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/globalSetup.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: {timeout: 20_000},
+  use: {
+    actionTimeout: 20_000,
+    viewport: {width: 390, height: 844},
+    locale: 'en-GB',
+    timezoneId: 'Europe/Lisbon',
+    contextOptions: {reducedMotion: 'reduce'},
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+    },
+  },
+  projects: [
+    {name: 'e2e', testMatch: '*.spec.ts'},
+    {name: 'screenshots', testMatch: '*.scenes.ts', timeout: 300_000},
+  ],
+});
