@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 
 from dev.seed.context import SeedContext
+from dev.seed.thumbnails import store_sample_thumbnail
 from sketchtally.core.dates import add_months, get_month
 from sketchtally.models.theme import Theme
 
@@ -58,6 +59,7 @@ async def seed_themes(context: SeedContext) -> None:
                 month=add_months(current_month, -month_offset),
                 title=sample.title,
                 prompt=sample.prompt,
+                cover_key=await store_sample_thumbnail(context, sample.cover_name),
                 prize_description=sample.prize_description,
                 daily_ideas=sample.comma_separated_ideas.split(", "),
             )

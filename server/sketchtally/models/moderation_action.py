@@ -18,7 +18,7 @@ class ModerationAction(TargetColumns, Base):
     """Records which admin acted on a target and when, and who undid the action."""
 
     __tablename__ = "moderation_actions"
-    __table_args__ = (Index(None, "created_at", "id"),)
+    __table_args__ = (Index(None, "created_at", "id"), Index(None, "type", "created_at", "id"))
 
     id: Mapped[UuidPrimaryKey]
     type: Mapped[ModerationActionType]

@@ -31,7 +31,7 @@ class TargetColumns:
     target_id: Mapped[UUID]
     # The artist, the comment's author, or the reported member.
     target_user_id: Mapped[UserReference] = mapped_column(index=True)
-    # Foreign keys that delete the row together with its target. A comment sets both.
+    # Copies of target_id as foreign keys, which delete the row together with its target.
     drawing_id: Mapped[DrawingReference | None] = mapped_column(index=True)
     comment_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("comments.id", ondelete="CASCADE"), index=True
@@ -63,4 +63,5 @@ class Report(TargetColumns, Base):
 
 
 # A prepared statement matches a partial index only when the status is a literal.
-REPORT_IS_OPEN = Report.status == literal_column("'open'")
+OPEN_STATUS = literal_column("'open'", String)
+REPORT_IS_OPEN = Report.status == OPEN_STATUS

@@ -1,12 +1,22 @@
-from fastapi import APIRouter
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
 
+from fastapi import APIRouter, File
+
+from sketchtally.auth.dependencies import Admin
+from sketchtally.core.body_limits import MAX_IMAGE_REQUEST_BYTES
 from sketchtally.core.dates import Month, format_month
 from sketchtally.core.dependencies import CurrentTime, DatabaseSession
 from sketchtally.core.errors import NotFoundError
 from sketchtally.core.pagination import Page
-from sketchtally.themes import service
+from sketchtally.media.deletions import schedule_image_deletion
+from sketchtally.media.dependencies import ImageStoreDependency
+from sketchtally.media.schemas import ImageForm
+from sketchtally.media.uploads import store_image
+from sketchtally.themes import editing, service
 from sketchtally.themes.rules import get_latest_public_month
-from sketchtally.themes.schemas import ThemeResponse
+from sketchtally.themes.schemas import ThemeCreation, ThemeResponse, ThemeUpdate
 
 router = APIRouter(tags=["themes"])
 
@@ -28,3 +38,67 @@ async def get_theme(
     if theme is None or month > get_latest_public_month(current_time):
         raise NotFoundError(f"month {format_month(month)} has no public theme")
     return theme
+
+
+@router.get("/admin/themes")
+async def list_all_themes(
+    _admin: Admin, session: DatabaseSession, cursor: str | None = None
+) -> Page[ThemeResponse]:
+    """List every theme, future ones included, newest first."""
+    return await service.list_themes(session, latest_month=None, cursor=cursor)
+
+
+@router.post("/admin/themes", status_code=HTTPStatus.CREATED)
+async def create_theme(
+    body: ThemeCreation, _admin: Admin, session: DatabaseSession
+) -> ThemeResponse:
+    return await editing.create_theme(session, fields=body)
+
+
+@router.patch("/admin/themes/{theme_id}")
+async def update_theme(
+    theme_id: UUID, body: ThemeUpdate, _admin: Admin, session: DatabaseSession
+) -> ThemeResponse:
+    return await editing.update_theme(session, theme_id=theme_id, changes=body)
+
+
+@router.put("/admin/themes/{theme_id}/cover", max_body_size=MAX_IMAGE_REQUEST_BYTES)
+async def upload_theme_cover(
+    theme_id: UUID,
+    form: Annotated[ImageForm, File()],
+    _admin: Admin,
+    session: DatabaseSession,
+    image_store: ImageStoreDependency,
+    current_time: CurrentTime,
+) -> ThemeResponse:
+    async with store_image(
+        session,
+        image_store,
+        source=form.image.file,
+        crop_rect=form.crop_rect,
+        current_time=current_time,
+    ) as image:
+        # A cover is never shown larger than a thumbnail.
+        await schedule_image_deletion(
+            session, image_store, keys=[image.image_key], current_time=current_time
+        )
+        return await editing.replace_cover(
+            session,
+            image_store,
+            theme_id=theme_id,
+            cover_key=image.thumbnail_key,
+            current_time=current_time,
+        )
+
+
+@router.delete("/admin/themes/{theme_id}/cover")
+async def delete_theme_cover(
+    theme_id: UUID,
+    _admin: Admin,
+    session: DatabaseSession,
+    image_store: ImageStoreDependency,
+    current_time: CurrentTime,
+) -> ThemeResponse:
+    return await editing.replace_cover(
+        session, image_store, theme_id=theme_id, cover_key=None, current_time=current_time
+    )

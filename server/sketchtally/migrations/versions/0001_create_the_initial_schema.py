@@ -451,6 +451,12 @@ def upgrade() -> None:
         ["target_user_id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_moderation_actions_type_created_at_id"),
+        "moderation_actions",
+        ["type", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "notices",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -599,6 +605,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notices_drawing_id"), table_name="notices")
     op.drop_index(op.f("ix_notices_comment_id"), table_name="notices")
     op.drop_table("notices")
+    op.drop_index(op.f("ix_moderation_actions_type_created_at_id"), table_name="moderation_actions")
     op.drop_index(op.f("ix_moderation_actions_target_user_id"), table_name="moderation_actions")
     op.drop_index(op.f("ix_moderation_actions_drawing_id"), table_name="moderation_actions")
     op.drop_index(op.f("ix_moderation_actions_created_at_id"), table_name="moderation_actions")

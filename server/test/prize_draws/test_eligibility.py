@@ -1,0 +1,54 @@
+from datetime import date
+
+import pytest
+
+from sketchtally.core.dates import list_month_days
+from test.feed.helpers import build_drawing, list_pages
+from test.streaks.helpers import credit_dates
+
+PATH = "/admin/draws/2026-12/eligible-members"
+
+
+async def test_members_who_posted_every_weekday_are_counted(eligible_members, get_draw):
+    assert (await get_draw())["eligibleCount"] == 5
+
+
+async def test_weekend_posts_do_not_replace_a_missed_weekday(member, admin, session, get_draw):
+    await credit_dates(session, member, list_month_days(date(2026, 12, 1))[1:])
+
+    assert (await get_draw())["eligibleCount"] == 0
+    assert await list_pages(admin.client, PATH) == [[]]
+
+
+@pytest.mark.parametrize("column_name", ["suspended_at", "deleted_at"])
+async def test_inactive_member_is_not_eligible(
+    create_eligible_member, admin, clock, get_draw, column_name
+):
+    await create_eligible_member(**{column_name: clock.get_current_time()})
+
+    assert (await get_draw())["eligibleCount"] == 0
+    assert await list_pages(admin.client, PATH) == [[]]
+
+
+async def test_list_is_paged_by_handle_in_any_letter_case(create_eligible_member, admin):
+    handles = [f"{'Aa'[number % 2]}rtist_{number:02}" for number in range(22)]
+    for handle in reversed(handles):
+        await create_eligible_member(handle=handle)
+
+    pages = await list_pages(admin.client, PATH)
+
+    assert [[item["handle"] for item in page] for page in pages] == [handles[:20], handles[20:]]
+
+
+async def test_drawing_count_has_the_visible_drawings_of_the_month(
+    create_eligible_member, admin, insert_rows
+):
+    artist = await create_eligible_member()
+    await insert_rows(
+        *(build_drawing(artist, day) for day in ["2026-11-30", "2026-12-01", "2027-01-01"]),
+        build_drawing(artist, "2026-12-02", status="removed"),
+    )
+
+    [[item]] = await list_pages(admin.client, PATH)
+
+    assert item["drawingCount"] == 1

@@ -1,0 +1,137 @@
+import asyncio
+from uuid import uuid4
+
+import pytest
+
+from test.drawings.helpers import get_error
+from test.reports.helpers import (
+    create_report,
+    list_actions,
+    list_items,
+    list_notice_types,
+    list_queue,
+    moderate_target,
+    resolve_report,
+    undo_action,
+)
+from test.streaks.helpers import get_streaks
+
+
+@pytest.mark.parametrize("status", ["actioned", "dismissed"])
+async def test_resolution_covers_every_open_report_on_that_target_only(
+    member, other_member, artist, admin, drawing, status
+):
+    await create_report(member, "drawing", drawing["id"])
+    report_id = await create_report(other_member, "drawing", drawing["id"])
+    await create_report(member, "member", artist.id)
+
+    await resolve_report(admin, report_id, status)
+
+    assert [group["targetType"] for group in await list_queue(admin)] == ["member"]
+
+
+async def test_dismissal_leaves_the_drawing_visible(member, admin, drawing):
+    await moderate_target(admin, "drawing", drawing["id"], "dismissed")
+
+    assert (await member.client.get(f"/drawings/{drawing['id']}")).status_code == 200
+
+
+async def test_simultaneous_resolutions_record_one_action(member, admin, drawing):
+    report_id = await create_report(member, "drawing", drawing["id"])
+
+    responses = await asyncio.gather(
+        resolve_report(admin, report_id, "actioned"), resolve_report(admin, report_id, "dismissed")
+    )
+
+    assert set(map(get_error, responses)) == {(200, None), (409, "report_already_resolved")}
+    assert len(await list_actions(admin)) == 1
+
+
+async def test_unknown_report_is_not_found(admin):
+    assert (await resolve_report(admin, uuid4())).status_code == 404
+
+
+async def test_image_store_failure_leaves_the_report_open(member, admin, drawing, image_store):
+    report_id = await create_report(member, "drawing", drawing["id"])
+    image_store.is_failing = True
+
+    assert (await resolve_report(admin, report_id)).status_code == 503
+    [group] = await list_queue(admin)
+    assert group["drawing"]["status"] == "visible"
+
+
+async def test_action_records_its_admin_and_time(admin, drawing):
+    await moderate_target(admin, "drawing", drawing["id"])
+
+    [action] = await list_actions(admin)
+
+    assert action["type"] == "remove"
+    assert (action["adminHandle"], action["createdAt"]) == (admin.handle, "2027-01-13T12:00:00Z")
+
+
+async def test_undo_records_its_admin_and_time(create_member, admin, drawing, clock):
+    action_id = await moderate_target(admin, "drawing", drawing["id"])
+    clock.set_time("2027-01-13T15:00Z")
+
+    await undo_action(await create_member(handle="second_admin", role="admin"), action_id)
+
+    [action] = await list_actions(admin)
+    assert (action["undoneByHandle"], action["undoneAt"]) == (
+        "second_admin",
+        "2027-01-13T15:00:00Z",
+    )
+
+
+@pytest.mark.parametrize("status", ["actioned", "dismissed"])
+async def test_undo_reopens_the_reports(admin, drawing, status):
+    await undo_action(admin, await moderate_target(admin, "drawing", drawing["id"], status))
+
+    assert [group["targetId"] for group in await list_queue(admin)] == [drawing["id"]]
+
+
+async def test_undo_leaves_one_open_report_for_each_reporter(admin, drawing):
+    action_id = await moderate_target(admin, "drawing", drawing["id"], "dismissed")
+    await create_report(admin, "drawing", drawing["id"], "Still spam")
+
+    await undo_action(admin, action_id)
+
+    [group] = await list_queue(admin)
+    assert [report["reason"] for report in group["reports"]] == ["Still spam"]
+
+
+async def test_undo_returns_the_drawing_to_the_feed(member, admin, drawing):
+    await undo_action(admin, await moderate_target(admin, "drawing", drawing["id"]))
+
+    [restored_drawing] = await list_items(member, "/feed?filter=today")
+    assert (await member.client.get(f"/media/{restored_drawing['imageKey']}")).status_code == 200
+
+
+async def test_undo_restores_the_streak(artist, admin, drawing):
+    action_id = await moderate_target(admin, "drawing", drawing["id"])
+    assert await get_streaks(artist) == (0, 1)
+
+    await undo_action(admin, action_id)
+
+    assert await get_streaks(artist) == (1, 1)
+
+
+async def test_undo_withdraws_the_removal_notice(artist, admin, drawing):
+    await undo_action(admin, await moderate_target(admin, "drawing", drawing["id"]))
+
+    assert await list_notice_types(artist) == []
+
+
+async def test_undo_counts_the_comment_again(member, admin, drawing, comment):
+    await undo_action(admin, await moderate_target(admin, "comment", comment["id"]))
+
+    assert (await member.client.get(f"/drawings/{drawing['id']}")).json()["commentCount"] == 1
+
+
+async def test_repeated_undo_does_not_revert_a_later_removal(member, admin, drawing):
+    first_action_id = await moderate_target(admin, "drawing", drawing["id"])
+    await undo_action(admin, first_action_id)
+    await moderate_target(admin, "drawing", drawing["id"])
+
+    await undo_action(admin, first_action_id)
+
+    assert (await member.client.get(f"/drawings/{drawing['id']}")).status_code == 404
