@@ -23,6 +23,7 @@ from sketchtally.core.settings import Settings
 from sketchtally.daily_progress.router import router as daily_progress_router
 from sketchtally.drawings.router import router as drawings_router
 from sketchtally.feed.router import router as feed_router
+from sketchtally.galleries.challenge_router import router as challenge_drawings_router
 from sketchtally.galleries.router import router as galleries_router
 from sketchtally.health.router import router as health_router
 from sketchtally.jobs.scheduler import run_scheduler
@@ -51,6 +52,7 @@ _ROUTERS = (
     blocks_router,
     live_updates_router,
     challenges_router,
+    challenge_drawings_router,
     themes_router,
     prize_draws_router,
     reports_router,

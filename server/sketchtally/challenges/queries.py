@@ -33,11 +33,6 @@ CHALLENGE_PROGRESS = _TAGGED_DRAWINGS.add_columns(
 ).scalar_subquery()
 
 
-def select_challenge_summaries() -> AnySelect:
-    """Select the fields of `ChallengeSummary`."""
-    return select(*Challenge.__table__.columns, CHALLENGE_PROGRESS.label("progress"))
-
-
 def select_challenges() -> AnySelect:
     """Select the fields of `ChallengeResponse`."""
     thumbnail_fields = ((name, getattr(Drawing, name)) for name in ChallengeThumbnail.model_fields)
@@ -48,7 +43,9 @@ def select_challenges() -> AnySelect:
     latest_drawings = thumbnails.order_by(
         *(column.desc() for column in DRAWING_SORT_COLUMNS)
     ).limit(_LATEST_DRAWING_COUNT)
-    return select_challenge_summaries().add_columns(
+    return select(
+        *Challenge.__table__.columns,
+        CHALLENGE_PROGRESS.label("progress"),
         first_drawing.label("first_drawing"),
         func.array(latest_drawings.scalar_subquery(), type_=ARRAY(JSONB)).label("latest_drawings"),
     )

@@ -40,7 +40,7 @@ class ChallengeThumbnail(Schema):
     local_date: date
 
 
-class ChallengeSummary(Schema):
+class ChallengeResponse(Schema):
     id: UUID
     name: str
     type: ChallengeType
@@ -51,9 +51,6 @@ class ChallengeSummary(Schema):
     progress: int
     created_at: datetime
     completed_at: datetime | None
-
-
-class ChallengeResponse(ChallengeSummary):
     first_drawing: ChallengeThumbnail | None
     latest_drawings: list[ChallengeThumbnail] = Field(description="Up to four, newest first.")
 
