@@ -1,11 +1,9 @@
 from dataclasses import dataclass
 from datetime import timedelta
-from io import BytesIO
 
-from dev.seed.context import SeedContext, read_sample_image
+from dev.seed.context import SeedContext
+from dev.seed.thumbnails import store_sample_thumbnail
 from sketchtally.core.dates import get_local_date
-from sketchtally.media.images.conversion import convert_image
-from sketchtally.media.keys import generate_image_key
 from sketchtally.models.user import Role, User
 
 # Longer than the seeded posting history, so that no post predates its artist.
@@ -126,8 +124,6 @@ async def seed_members(context: SeedContext) -> None:
             joined_on=get_local_date(created_at, sample.time_zone),
         )
         if sample.avatar_name:
-            user.avatar_key = generate_image_key()
-            avatar = convert_image(BytesIO(read_sample_image(sample.avatar_name)))
-            await context.image_store.write_image(user.avatar_key, avatar.thumbnail_content)
+            user.avatar_key = await store_sample_thumbnail(context, sample.avatar_name)
         context.session.add(user)
         context.members_by_handle[sample.handle] = user

@@ -4,7 +4,6 @@ from fastapi import APIRouter, File
 
 from sketchtally.auth.dependencies import ActiveMember, SignedInUser
 from sketchtally.core.body_limits import MAX_IMAGE_REQUEST_BYTES
-from sketchtally.core.dates import get_utc_offset_minutes
 from sketchtally.core.dependencies import CurrentTime, DatabaseSession
 from sketchtally.core.pagination import Page
 from sketchtally.media.deletions import schedule_image_deletion
@@ -100,8 +99,4 @@ async def delete_avatar(
 @router.get("/time-zones")
 async def list_time_zones(current_time: CurrentTime) -> Page[TimeZoneResponse]:
     """List the zones to choose from, by name, on one page. Legacy names are valid but unlisted."""
-    items = [
-        TimeZoneResponse(name=name, utc_offset_minutes=get_utc_offset_minutes(current_time, name))
-        for name in list_selectable_time_zones()
-    ]
-    return Page(items=items, next_cursor=None)
+    return Page(items=list_selectable_time_zones(current_time=current_time), next_cursor=None)

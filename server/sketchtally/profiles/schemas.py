@@ -32,5 +32,9 @@ class ProfileUpdate(Schema):
 
 
 class TimeZoneResponse(Schema):
+    """`comment` tells the zones of one country apart, as in "Eastern (most areas)"."""
+
     name: str
     utc_offset_minutes: int
+    country_name: str | None
+    comment: str | None

@@ -20,3 +20,10 @@ async def test_list_has_current_names_and_no_aliases(client):
 
     assert names >= {"Asia/Kolkata", "Europe/Amsterdam", "UTC"}
     assert names.isdisjoint({"Asia/Calcutta", "US/Eastern", "Etc/GMT+5"})
+
+
+async def test_zone_names_its_country_and_region(client):
+    items = (await client.get("/time-zones")).json()["items"]
+
+    [zone] = [item for item in items if item["name"] == "America/New_York"]
+    assert (zone["countryName"], zone["comment"]) == ("United States", "Eastern (most areas)")
