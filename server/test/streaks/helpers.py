@@ -1,5 +1,6 @@
 from sketchtally.models.theme_post import ThemePost
 from sketchtally.streaks.service import recalculate_streak
+from test.drawings.helpers import post_drawing
 
 
 async def credit_dates(session, member, post_dates):
@@ -21,3 +22,20 @@ async def get_streaks(member):
 
 def find_day(calendar, iso_date):
     return next(day for day in calendar["days"] if day["date"] == iso_date)
+
+
+async def post_on_dates(member, clock, post_dates):
+    """Post at noon UTC on each of `post_dates`, and return the drawings."""
+    drawings = []
+    for day in post_dates:
+        clock.set_time(f"{day}T12:00Z")
+        drawings.append(await post_drawing(member, day))
+    return drawings
+
+
+async def delete_drawing(member, drawing):
+    (await member.client.delete(f"/drawings/{drawing['id']}")).raise_for_status()
+
+
+async def send_time_zone(member, time_zone):
+    return await member.client.patch("/me", json={"timeZone": time_zone})
