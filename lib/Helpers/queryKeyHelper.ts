@@ -5,6 +5,8 @@
 export const queryKeys = {
   health: ['server', 'health'],
   timeZones: ['server', 'timeZones'],
+  notificationPermission: ['device', 'notificationPermission'],
+  preference: (storageKey: string) => ['device', 'preference', storageKey],
   profile: ['account', 'profile'],
   blockedMembers: ['account', 'blockedMembers'],
   drawing: (drawingId: string) => ['drawing', 'detail', drawingId],
