@@ -1,0 +1,87 @@
+import {faBell} from '@fortawesome/free-solid-svg-icons/faBell';
+import {faBellSlash} from '@fortawesome/free-solid-svg-icons/faBellSlash';
+import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
+import {faEarthEurope} from '@fortawesome/free-solid-svg-icons/faEarthEurope';
+import {faPlane} from '@fortawesome/free-solid-svg-icons/faPlane';
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {formatTimeZoneCity} from '../../../lib/Helpers/timeZoneHelper';
+import {useReminder} from '../../../lib/Hooks/useReminder';
+import {useServices} from '../../../lib/Hooks/useServices';
+import {useTimeZoneChange} from '../../../lib/Hooks/useTimeZones';
+import {useMember} from '../../../lib/Hooks/useViewer';
+import Callout from '../../Controls/Callout';
+import ListGroup from '../../Controls/ListGroup';
+import ListRow from '../../Controls/ListRow';
+import SwitchRow from '../../Controls/SwitchRow';
+
+export default function HabitSettings() {
+  const {adapters, dialogs} = useServices();
+  const navigation = useNavigation();
+  const {timeZone} = useMember();
+  const reminder = useReminder();
+  const {suggestedZone, changeTimeZone} = useTimeZoneChange();
+  const [isPickingTime, setIsPickingTime] = useState(false);
+
+  function confirmTime(time: string): void {
+    setIsPickingTime(false);
+    reminder.changeTime(time);
+  }
+
+  return (
+    <>
+      <ListGroup title="Habit">
+        <SwitchRow
+          icon={faBell}
+          label="Weekday reminder"
+          isOn={reminder.isOn}
+          isDisabled={reminder.isDenied}
+          onToggle={
+            reminder.isOn ? reminder.disableReminder : reminder.enableReminder
+          }
+        />
+        <ListRow
+          icon={faClock}
+          label="Reminder time"
+          value={reminder.time}
+          isDisabled={!reminder.isOn}
+          onPress={() => setIsPickingTime(true)}
+        />
+        <ListRow
+          icon={faEarthEurope}
+          label="Time zone"
+          value={formatTimeZoneCity(timeZone)}
+          onPress={() => navigation.navigate('TimeZone')}
+        />
+      </ListGroup>
+      {reminder.isDenied && (
+        <Callout
+          icon={faBellSlash}
+          tone="warning"
+          title="Open settings"
+          message="Notifications are off. Allow them for Sketchtally to get your reminder."
+          onPress={() =>
+            adapters.linking.openSettings().catch(dialogs.showError)
+          }
+        />
+      )}
+      {suggestedZone && (
+        <Callout
+          icon={faPlane}
+          title={`Switch to ${formatTimeZoneCity(suggestedZone)} time`}
+          message="Your phone is set to it."
+          onPress={() => changeTimeZone(suggestedZone)}
+        />
+      )}
+      {isPickingTime && (
+        <adapters.DateTimePicker
+          mode="time"
+          title="Reminder time"
+          value={reminder.time}
+          onConfirm={confirmTime}
+          onDismiss={() => setIsPickingTime(false)}
+        />
+      )}
+    </>
+  );
+}
