@@ -1,10 +1,12 @@
 import {faMagnifyingGlass} from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   searchTimeZones,
   sortTimeZones,
 } from '../../lib/Helpers/timeZoneSearchHelper';
+import {useHardwareBack} from '../../lib/Hooks/useHardwareBack';
 import {useServices} from '../../lib/Hooks/useServices';
 import {useTimeZones} from '../../lib/Hooks/useTimeZones';
 import {spacing} from '../../styles/layout';
@@ -41,6 +43,7 @@ export default function TimeZonePicker({
       sortTimeZones(query.items, [value, deviceZone], currentTime),
       searchText,
     );
+  useHardwareBack(useIsFocused() ? onClose : undefined);
 
   return (
     <Screen
