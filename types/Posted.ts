@@ -1,1 +1,3 @@
-export type PostedParams = {drawingId: string};
+import type {PostedDrawingResponse} from './ApiSchema';
+
+export type PostedParams = {result: PostedDrawingResponse};

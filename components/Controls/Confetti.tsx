@@ -1,0 +1,83 @@
+import {useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Animated, {
+  Easing,
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
+import {darkColors} from '../../styles/colors';
+import {radius} from '../../styles/layout';
+
+const PIECE_COUNT = 34;
+const START_DELAY_MS = 350;
+const BURST_DURATION_MS = 1400;
+const MAX_OFFSET = {x: 195, y: 140};
+// Successive multiples of the golden angle look random and never cluster.
+const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
+// The ground is navy in both color schemes.
+const PIECE_COLORS = [
+  darkColors.streak,
+  darkColors.like,
+  darkColors.accent,
+  darkColors.onBanner,
+];
+
+interface PieceProps {
+  index: number;
+  progress: SharedValue<number>;
+}
+
+function ConfettiPiece({index, progress}: PieceProps) {
+  const distance = 0.6 + 0.4 * (index / PIECE_COUNT);
+  const offsetX = Math.cos(index * GOLDEN_ANGLE) * distance * MAX_OFFSET.x;
+  const offsetY = Math.sin(index * GOLDEN_ANGLE) * distance * MAX_OFFSET.y;
+  const rotationDegrees = 200 + ((index * 67) % 360);
+  const motionStyle = useAnimatedStyle(() => ({
+    opacity: Math.min(1, progress.get() * 4),
+    transform: [
+      {translateX: offsetX * progress.get()},
+      {translateY: offsetY * progress.get()},
+      {rotate: `${rotationDegrees * progress.get()}deg`},
+    ],
+  }));
+  const shapeStyle = {
+    height: 9 + (index % 3) * 5,
+    backgroundColor: PIECE_COLORS[index % PIECE_COLORS.length],
+  };
+  return <Animated.View style={[styles.piece, shapeStyle, motionStyle]} />;
+}
+
+/** Bursts from the center of its parent and stays. With Reduce Motion it is still. */
+export default function Confetti() {
+  const progress = useSharedValue(0);
+
+  useEffect(() => {
+    const easing = Easing.out(Easing.exp);
+    progress.set(
+      withDelay(
+        START_DELAY_MS,
+        withTiming(1, {duration: BURST_DURATION_MS, easing}),
+      ),
+    );
+  }, [progress]);
+
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
+      {Array.from({length: PIECE_COUNT}, (_, index) => (
+        <ConfettiPiece key={index} index={index} progress={progress} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  piece: {position: 'absolute', width: 5, borderRadius: radius.pill},
+});

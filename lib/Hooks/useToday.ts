@@ -1,0 +1,34 @@
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useCallback, useEffect} from 'react';
+import type {TodayResponse} from '../../types/ApiSchema';
+import {readData} from '../Apis/httpClient';
+import {queryKeys} from '../Helpers/queryKeyHelper';
+import {rollOverToday} from '../Helpers/rolloverHelper';
+import {useLocalDate} from './useLocalDate';
+import {useServices} from './useServices';
+import {useViewer} from './useViewer';
+
+/** Returns the member's progress on their current date, offline too. A visitor gets no data. */
+export function useToday(): UseQueryResult<TodayResponse> {
+  const {api, queryClient} = useServices();
+  const localDate = useLocalDate();
+
+  useEffect(() => {
+    const queryKey = queryKeys.progress.today;
+    const saved = queryClient.getQueryData<TodayResponse>(queryKey);
+    if (saved && saved.localDate !== localDate) {
+      // Every caller runs this effect at midnight; they share one request.
+      queryClient.invalidateQueries({queryKey}, {cancelRefetch: false});
+    }
+  }, [localDate, queryClient]);
+
+  return useQuery({
+    queryKey: queryKeys.progress.today,
+    queryFn: () => readData(api.GET('/me/today')),
+    enabled: useViewer() !== null,
+    select: useCallback(
+      (saved: TodayResponse) => rollOverToday(saved, localDate),
+      [localDate],
+    ),
+  });
+}
