@@ -19,7 +19,7 @@ from sketchtally.media.schemas import CropRect
 IMAGE_MAX_EDGE = 2048
 IMAGE_QUALITY = 90
 # A card in a two-column phone grid is about 175 by 200 points, at up to 3 pixels per point.
-THUMBNAIL_MAX_EDGE = 600
+THUMBNAIL_MAX_EDGE = 680
 THUMBNAIL_QUALITY = 75
 # A fast integer reduction runs first, and leaves at least this factor to the Lanczos filter.
 REDUCING_GAP = 1.5

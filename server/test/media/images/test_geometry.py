@@ -77,7 +77,7 @@ def test_long_edge_is_scaled_to_2048(size, expected_size):
 
 def test_thumbnail_keeps_aspect_ratio():
     converted = convert_image(BytesIO(build_jpeg((1536, 2048))))
-    assert decode_image(converted.thumbnail_content).size == (450, 600)
+    assert decode_image(converted.thumbnail_content).size == (510, 680)
 
 
 def test_crop_of_3000_by_1500_becomes_2048_by_1024():
