@@ -26,6 +26,11 @@ export const lightColors = {
   onStreak: '#111827',
   flame: '#ea580c',
   like: '#e11d48',
+  badgeBlue: '#1d4ed8',
+  badgeGreen: '#15803d',
+  badgeViolet: '#7c3aed',
+  badgeRose: '#e11d48',
+  badgeTeal: '#0f766e',
   paper: '#ffffff',
   backdrop: 'rgba(2, 6, 23, 0.55)',
 };

@@ -2,7 +2,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import {useViewer} from '../../lib/Hooks/useViewer';
+import {useIsAdmin, useViewer} from '../../lib/Hooks/useViewer';
 import type {RootStackParamList} from '../../types/Navigation';
 import ChallengeFormModal from '../Modals/ChallengeForm/ChallengeFormModal';
 import DeleteAccountModal from '../Modals/DeleteAccountModal';
@@ -41,6 +41,7 @@ const MODAL_OPTIONS: NativeStackNavigationOptions = {
 /** Screens that the viewer may no longer see are removed from the stack. */
 export default function RootNavigator() {
   const viewer = useViewer();
+  const isAdmin = useIsAdmin();
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -82,7 +83,7 @@ export default function RootNavigator() {
           </Stack.Group>
         </>
       )}
-      {viewer?.role === 'admin' && (
+      {isAdmin && (
         <>
           <Stack.Screen name="Admin" component={AdminScreen} />
           <Stack.Screen

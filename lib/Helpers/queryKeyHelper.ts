@@ -9,6 +9,7 @@ export const queryKeys = {
   preference: (storageKey: string) => ['device', 'preference', storageKey],
   profile: ['account', 'profile'],
   blockedMembers: ['account', 'blockedMembers'],
+  drawingDetails: ['drawing'],
   drawing: (drawingId: string) => ['drawing', 'detail', drawingId],
   /** Every paged list whose items are drawings. */
   drawingLists: {

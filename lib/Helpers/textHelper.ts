@@ -5,7 +5,10 @@ export const TEXT_LIMITS = {
   challengeName: 40,
   comment: 500,
   handle: 20,
+  prizeDescription: 200,
   reportReason: 200,
+  themePrompt: 200,
+  themeTitle: 60,
   title: 60,
 };
 

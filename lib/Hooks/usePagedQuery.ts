@@ -28,12 +28,13 @@ interface Options<Item> {
   queryKey: QueryKey;
   fetchPage(cursor: string | undefined): Promise<Page<Item>>;
   enabled?: boolean;
+  staleTime?: number;
 }
 
 export function usePagedQuery<Item>({
   queryKey,
   fetchPage,
-  enabled,
+  ...queryOptions
 }: Options<Item>): PagedQuery<Item> {
   const queryClient = useQueryClient();
   const isOffline = useIsOffline();
@@ -42,7 +43,7 @@ export function usePagedQuery<Item>({
     queryFn: ({pageParam}) => fetchPage(pageParam ?? undefined),
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
-    enabled,
+    ...queryOptions,
   });
   const items = useMemo(
     () => query.data?.pages.flatMap(page => page.items),

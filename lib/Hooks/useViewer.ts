@@ -17,6 +17,11 @@ export function useMember(): MemberProfile {
   return member;
 }
 
+export function useIsAdmin(): boolean {
+  const viewer = useViewer();
+  return viewer?.role === 'admin' && !viewer.isSuspended;
+}
+
 /** Returns a function that runs `action` for a member and opens sign-in for a visitor. */
 export function useRequireMember(): (action: () => void) => void {
   const isMember = useViewer() !== null;
