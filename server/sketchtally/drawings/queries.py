@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Uuid, bindparam, exists, select
+from sqlalchemy import Uuid, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.blocks.conditions import build_block_condition
@@ -39,9 +39,12 @@ _SELECT_DRAWINGS = select(
     .label("theme_title"),
     Drawing.like_count,
     Drawing.comment_count,
-    exists()
+    # Not EXISTS, which PostgreSQL may plan as a hash of every like that the viewer has given.
+    select(Like.user_id)
     .where(Like.drawing_id == Drawing.id, Like.user_id == VIEWER_ID)
     .correlate(Drawing)
+    .scalar_subquery()
+    .is_not(None)
     .label("is_liked"),
     Drawing.status,
     Drawing.created_at,
