@@ -1,5 +1,6 @@
 import {faMinus} from '@fortawesome/free-solid-svg-icons/faMinus';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
+import type {Ref} from 'react';
 import {TextInput, View} from 'react-native';
 import {MIN_TOUCH_SIZE} from '../../styles/layout';
 import {createThemedStyles} from '../../styles/theme';
@@ -12,6 +13,7 @@ interface Props {
   minimum: number;
   maximum: number;
   onChange(value: string): void;
+  ref?: Ref<TextInput>;
 }
 
 export default function NumberStepper({
@@ -20,6 +22,7 @@ export default function NumberStepper({
   minimum,
   maximum,
   onChange,
+  ref,
 }: Props) {
   const styles = useStyles();
   const numericValue = Math.trunc(Number(value)) || 0;
@@ -37,6 +40,7 @@ export default function NumberStepper({
         onPress={() => addStep(-1)}
       />
       <TextInput
+        ref={ref}
         aria-label={label}
         value={value}
         onChangeText={onChange}

@@ -1,24 +1,27 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {useRef} from 'react';
+import {type RefObject, useRef} from 'react';
 import {ScrollView, type ScrollViewProps, StyleSheet} from 'react-native';
 import {spacing} from '../../styles/layout';
 import PullToRefresh from './PullToRefresh';
 
 interface Props extends ScrollViewProps {
   onRefresh?(): Promise<unknown>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** A screen's scrolling body, with the gutter and the gap between its children. */
 export default function ScreenScrollView({
   onRefresh,
+  scrollRef,
   contentContainerStyle,
   ...scrollProps
 }: Props) {
-  const scrollRef = useRef<ScrollView>(null);
-  useScrollToTop(scrollRef);
+  const defaultRef = useRef<ScrollView>(null);
+  const ref = scrollRef ?? defaultRef;
+  useScrollToTop(ref);
   return (
     <ScrollView
-      ref={scrollRef}
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={[styles.content, contentContainerStyle]}

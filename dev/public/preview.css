@@ -16,6 +16,10 @@ body {
 body * {
   font-family: 'Inter Variable', system-ui, sans-serif !important;
 }
+/* A multiline input grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}
 #root {
   position: relative;
   display: flex;

@@ -39,3 +39,10 @@ export function isTransientError(error: unknown): boolean {
     (error instanceof ApiError && error.status >= 500)
   );
 }
+
+/** Rethrows `error` unless it says that a deletion's target is already gone. */
+export function ignoreNotFound(error: unknown): void {
+  if (!hasErrorCode(error, 'not_found')) {
+    throw error;
+  }
+}
