@@ -23,6 +23,8 @@ from sketchtally.models.user import Role, User
 from test.clients import BASE_URL, create_client
 from test.fake_image_store import FakeImageStore
 
+pytest_plugins = ["test.community_fixtures"]
+
 
 @pytest.fixture(scope="session")
 async def migrated_database_url():

@@ -1,7 +1,8 @@
-from datetime import datetime
+from datetime import UTC, datetime
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import AwareDatetime
+from pydantic import AwareDatetime, Field
 
 from sketchtally.core.dates import Month
 from sketchtally.core.schemas import Schema
@@ -49,4 +50,8 @@ class NoticeSummary(Schema):
 class MarkNoticesReadRequest(Schema):
     """`until` is the `createdAt` of the newest notice shown, so that later ones stay unread."""
 
-    until: AwareDatetime
+    # The bounds refuse an offset that puts the instant outside the years of `datetime` in UTC.
+    until: Annotated[
+        AwareDatetime,
+        Field(gt=datetime.min.replace(tzinfo=UTC), lt=datetime.max.replace(tzinfo=UTC)),
+    ]
