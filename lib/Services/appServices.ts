@@ -1,11 +1,18 @@
 import type {Adapters} from '../../types/Adapters';
 import {type CoreServices, createCoreServices} from './coreServices';
+import {
+  createLiveUpdateService,
+  type LiveUpdateService,
+} from './liveUpdateService';
 
-export type Services = CoreServices;
+export interface Services extends CoreServices {
+  liveUpdates: LiveUpdateService;
+}
 
 export async function createServices(
   adapters: Adapters,
   apiUrl: string,
 ): Promise<Services> {
-  return createCoreServices(adapters, apiUrl);
+  const core = await createCoreServices(adapters, apiUrl);
+  return {...core, liveUpdates: createLiveUpdateService(core)};
 }
