@@ -68,6 +68,15 @@ export function useChallenge(
   });
 }
 
+/** Returns a challenge that the screen underneath has already loaded. */
+export function useCachedChallenge(challengeId: string): ChallengeResponse {
+  const {data} = useChallenge(challengeId);
+  if (!data) {
+    throw new Error(`No cached challenge for challengeId=${challengeId}`);
+  }
+  return data;
+}
+
 export function useChallengeDrawings(
   challengeId: string,
 ): PagedQuery<DrawingResponse> {

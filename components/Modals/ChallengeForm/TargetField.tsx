@@ -1,0 +1,51 @@
+import {type Control, useController, useWatch} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
+import {
+  type ChallengeFormValues,
+  getTargetError,
+  MAX_CHALLENGE_TARGET,
+} from '../../../lib/Helpers/challengeFormHelper';
+import {CHALLENGE_UNITS} from '../../../lib/Helpers/challengeTextHelper';
+import {formatQuantity} from '../../../lib/Helpers/textHelper';
+import {spacing} from '../../../styles/layout';
+import InlineError from '../../Controls/InlineError';
+import ListGroup from '../../Controls/ListGroup';
+import ListRow from '../../Controls/ListRow';
+import NumberStepper from '../../Controls/NumberStepper';
+
+interface Props {
+  control: Control<ChallengeFormValues>;
+}
+
+export default function TargetField({control}: Props) {
+  const unit = CHALLENGE_UNITS[useWatch({control, name: 'type'})];
+  const {field, fieldState} = useController({
+    control,
+    name: 'target',
+    rules: {validate: getTargetError, deps: 'endDate'},
+  });
+  return (
+    <View style={styles.field}>
+      <ListGroup>
+        <ListRow
+          label="Target"
+          description={`1 to ${formatQuantity(MAX_CHALLENGE_TARGET, unit)}`}
+          trailing={
+            <NumberStepper
+              label="Target"
+              value={field.value}
+              minimum={1}
+              maximum={MAX_CHALLENGE_TARGET}
+              onChange={field.onChange}
+            />
+          }
+        />
+      </ListGroup>
+      <InlineError message={fieldState.error?.message} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {gap: spacing.small},
+});
