@@ -1,3 +1,45 @@
+import {StyleSheet, View} from 'react-native';
+import {sortEarnedFirst} from '../../../lib/Helpers/achievementHelper';
+import {useAchievements} from '../../../lib/Hooks/useAchievements';
+import {spacing} from '../../../styles/layout';
+import ErrorState from '../../Controls/ErrorState';
+import Screen from '../../Controls/Screen';
+import ScreenHeader from '../../Controls/ScreenHeader';
+import ScreenScrollView from '../../Controls/ScreenScrollView';
+import SkeletonStack from '../../Controls/SkeletonStack';
+import AchievementCard from './AchievementCard';
+import AchievementSummary from './AchievementSummary';
+
 export default function AchievementsScreen() {
-  return null;
+  const {data: achievements, error, refetch} = useAchievements();
+  const unloadedState = error ? (
+    <ErrorState error={error} onRetry={refetch} />
+  ) : (
+    <SkeletonStack heights={[76, 170, 170, 170]} />
+  );
+  return (
+    <Screen header={<ScreenHeader title="Achievements" />}>
+      <ScreenScrollView onRefresh={refetch}>
+        {achievements ? (
+          <>
+            <AchievementSummary achievements={achievements} />
+            <View style={styles.grid}>
+              {sortEarnedFirst(achievements).map(achievement => (
+                <AchievementCard
+                  key={achievement.code}
+                  achievement={achievement}
+                />
+              ))}
+            </View>
+          </>
+        ) : (
+          unloadedState
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap},
+});

@@ -1,0 +1,89 @@
+import {faComment} from '@fortawesome/free-regular-svg-icons/faComment';
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {formatCompactCount, formatQuantity} from '../../lib/Helpers/textHelper';
+import {useMediaUrl} from '../../lib/Hooks/useMediaUrl';
+import {spacing} from '../../styles/layout';
+import type {DrawingResponse} from '../../types/ApiSchema';
+import AppText from './AppText';
+import Artwork from './Artwork';
+import Card from './Card';
+import Icon from './Icon';
+import LikeButton from './LikeButton';
+import Touchable from './Touchable';
+
+export const CARD_IMAGE_ASPECT_RATIO = 0.94;
+
+interface Props {
+  drawing: DrawingResponse;
+}
+
+function DrawingCard({drawing}: Props) {
+  const navigation = useNavigation();
+  const getMediaUrl = useMediaUrl();
+  const {artist, commentCount, title} = drawing;
+
+  function openDrawing(): void {
+    navigation.dispatch(StackActions.push('Drawing', {drawingId: drawing.id}));
+  }
+
+  return (
+    <Card role="article" style={styles.card}>
+      <Touchable
+        aria-label={`${title || 'Untitled drawing'} by ${artist.handle}, ${formatQuantity(commentCount, 'comment')}`}
+        onPress={openDrawing}>
+        <Artwork
+          uri={getMediaUrl(drawing.thumbnailKey)}
+          averageColor={drawing.averageColor}
+          style={styles.artwork}
+        />
+      </Touchable>
+      {/* The footer extends the image's target. A screen reader stops only at its like button. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={openDrawing}
+        style={styles.footer}>
+        <AppText
+          aria-hidden
+          variant="secondaryStrong"
+          numberOfLines={1}
+          style={styles.handle}>
+          {artist.handle}
+        </AppText>
+        <View style={styles.counts}>
+          <LikeButton drawing={drawing} />
+          <View aria-hidden style={styles.comments}>
+            <Icon icon={faComment} size={15} color="textSecondary" />
+            <AppText variant="secondary" color="textSecondary">
+              {formatCompactCount(commentCount)}
+            </AppText>
+          </View>
+        </View>
+      </Pressable>
+    </Card>
+  );
+}
+
+export default memo(DrawingCard);
+
+const styles = StyleSheet.create({
+  card: {flexGrow: 1, margin: spacing.gap / 2, padding: 0},
+  artwork: {aspectRatio: CARD_IMAGE_ASPECT_RATIO},
+  // With large text or long counts, the counts wrap below the handle.
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingHorizontal: 9,
+  },
+  handle: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 52,
+    paddingVertical: spacing.tight,
+  },
+  counts: {flexDirection: 'row', alignItems: 'center'},
+  comments: {flexDirection: 'row', alignItems: 'center', gap: spacing.tight},
+});

@@ -1,0 +1,64 @@
+import {ADMIN_EMAIL, MEMBER_EMAIL} from '../support/ApiDriver';
+import {captureScreen} from '../support/captureScreen';
+import {test} from '../support/fixtures';
+
+test('feed and past themes', async ({api, app, page}) => {
+  await app.launchApp({account: await api.signIn(MEMBER_EMAIL)});
+  await page.getByRole('article').first().waitFor();
+  await captureScreen(page, 'feed');
+
+  await api.postDrawing(await api.createMember('newcomer'));
+  await app.getButton('New drawings').waitFor();
+  await page.getByRole('article').nth(5).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'feed-new-drawings');
+
+  await app.pressButton('New drawings');
+  await app.pressButton(/January theme/i);
+  await captureScreen(page, 'past-themes');
+
+  await app.pressButton(/Out for a walk/);
+  await captureScreen(page, 'theme-drawings');
+});
+
+test('feed without a response', async ({api, app, page}) => {
+  await page.route(`${api.url}/{feed,themes/}*`, () => undefined);
+  await app.launchApp();
+  await captureScreen(page, 'feed-loading');
+
+  await page.unrouteAll();
+  await app.launchApp();
+  await page.getByRole('article').first().waitFor();
+  await app.setOffline(true);
+  await captureScreen(page, 'feed-offline');
+
+  await app.selectToggle('All');
+  await captureScreen(page, 'feed-error');
+});
+
+test('feed with the longest texts', async ({api, app, page}) => {
+  const theme = await api.sendRequest('GET', '/themes/2027-01');
+  await api.sendRequest('PATCH', `/admin/themes/${theme.id}`, {
+    account: await api.signIn(ADMIN_EMAIL),
+    body: {
+      title: 'Wildflower meadows '.repeat(4).slice(0, 60),
+      prompt: 'Whatever is growing on your windowsill. '.repeat(5),
+      dailyIdeas: Array(31).fill('Mushrooms, moss '.repeat(5)),
+    },
+  });
+  const account = await api.createMember('W'.repeat(20));
+  await api.postDrawing(account, {image: 'tulips'});
+  await app.launchApp({account});
+  await captureScreen(page, 'feed-longest-texts');
+});
+
+test.describe('empty community', () => {
+  test.use({isSeeded: false});
+
+  test('feed and past themes', async ({app, page}) => {
+    await app.launchApp();
+    await captureScreen(page, 'feed-empty');
+
+    await app.pressButton(/Theme coming soon/);
+    await captureScreen(page, 'past-themes-empty');
+  });
+});
