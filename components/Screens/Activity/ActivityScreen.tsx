@@ -1,3 +1,46 @@
+import {faBell} from '@fortawesome/free-solid-svg-icons/faBell';
+import {StyleSheet} from 'react-native';
+import {useNotices} from '../../../lib/Hooks/useNotices';
+import {useOpenDrawingForm} from '../../../lib/Hooks/useOpenDrawingForm';
+import {useUnreadNoticeIds} from '../../../lib/Hooks/useUnreadNoticeIds';
+import Button from '../../Controls/Button';
+import EmptyState from '../../Controls/EmptyState';
+import MemberRowsSkeleton from '../../Controls/MemberRowsSkeleton';
+import PagedList from '../../Controls/PagedList';
+import Screen from '../../Controls/Screen';
+import ScreenHeader from '../../Controls/ScreenHeader';
+import {NOTICE_ICON_SIZE} from './NoticeIcon';
+import NoticeRow from './NoticeRow';
+
 export default function ActivityScreen() {
-  return null;
+  const notices = useNotices();
+  const unreadIds = useUnreadNoticeIds(notices.items);
+  const openDrawingForm = useOpenDrawingForm();
+  return (
+    <Screen header={<ScreenHeader title="Activity" />}>
+      <PagedList
+        query={notices}
+        keyExtractor={notice => notice.id}
+        renderItem={({item}) => (
+          <NoticeRow notice={item} isUnread={unreadIds.has(item.id)} />
+        )}
+        skeleton={
+          <MemberRowsSkeleton rowCount={8} avatarSize={NOTICE_ICON_SIZE} />
+        }
+        emptyState={
+          <EmptyState
+            icon={faBell}
+            title="All quiet for now"
+            message="When someone likes or comments on your drawings, you'll see it here.">
+            <Button label="Post drawing" onPress={openDrawingForm} />
+          </EmptyState>
+        }
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  list: {paddingHorizontal: 0},
+});

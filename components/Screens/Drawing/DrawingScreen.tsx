@@ -1,3 +1,13 @@
-export default function DrawingScreen() {
-  return null;
+import {useDrawing} from '../../../lib/Hooks/useDrawing';
+import type {RootScreenProps} from '../../../types/Navigation';
+import DrawingDetail from './DrawingDetail';
+import DrawingFallback from './DrawingFallback';
+
+export default function DrawingScreen({route}: RootScreenProps<'Drawing'>) {
+  const query = useDrawing(route.params.drawingId);
+  return query.drawing ? (
+    <DrawingDetail drawing={query.drawing} onRefresh={query.refetch} />
+  ) : (
+    <DrawingFallback query={query} />
+  );
 }

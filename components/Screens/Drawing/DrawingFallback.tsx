@@ -1,0 +1,64 @@
+import {faImage} from '@fortawesome/free-solid-svg-icons/faImage';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {hasErrorCode} from '../../../lib/Helpers/errorHelper';
+import type {DrawingQuery} from '../../../lib/Hooks/useDrawing';
+import {spacing} from '../../../styles/layout';
+import Button from '../../Controls/Button';
+import EmptyState from '../../Controls/EmptyState';
+import ErrorState from '../../Controls/ErrorState';
+import Screen from '../../Controls/Screen';
+import ScreenHeader from '../../Controls/ScreenHeader';
+import ScreenScrollView from '../../Controls/ScreenScrollView';
+import Skeleton from '../../Controls/Skeleton';
+import SkeletonStack from '../../Controls/SkeletonStack';
+
+interface Props {
+  query: DrawingQuery;
+}
+
+/** The screen for a drawing that is loading, failed to load or does not exist. */
+export default function DrawingFallback({query: {error, refetch}}: Props) {
+  const navigation = useNavigation();
+
+  function renderState(): ReactElement {
+    // A mistyped link gives an id that fails validation.
+    if (
+      hasErrorCode(error, 'not_found') ||
+      hasErrorCode(error, 'validation_failed')
+    ) {
+      return (
+        <EmptyState
+          icon={faImage}
+          tone="neutral"
+          title="Not found"
+          message="This drawing isn't here any more.">
+          <Button label="Go back" onPress={navigation.goBack} />
+        </EmptyState>
+      );
+    }
+    if (error) {
+      return <ErrorState error={error} onRetry={refetch} />;
+    }
+    return (
+      <SkeletonStack>
+        <Skeleton style={styles.image} />
+        <Skeleton style={styles.title} />
+        <Skeleton style={styles.caption} />
+      </SkeletonStack>
+    );
+  }
+
+  return (
+    <Screen header={<ScreenHeader />}>
+      <ScreenScrollView>{renderState()}</ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  image: {height: 390, marginHorizontal: -spacing.gutter, borderRadius: 0},
+  title: {width: '45%', height: 20},
+  caption: {width: '75%', height: 14},
+});

@@ -1,0 +1,67 @@
+import {faEllipsis} from '@fortawesome/free-solid-svg-icons/faEllipsis';
+import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
+import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
+import {useNavigation} from '@react-navigation/native';
+import {getDeletionMessage} from '../../../lib/Helpers/drawingDetailHelper';
+import {useDeleteDrawing} from '../../../lib/Hooks/useDrawing';
+import {useLocalDate} from '../../../lib/Hooks/useLocalDate';
+import {useReportActions} from '../../../lib/Hooks/useReportActions';
+import {useServices} from '../../../lib/Hooks/useServices';
+import {useViewer} from '../../../lib/Hooks/useViewer';
+import type {MenuAction} from '../../../lib/Services/dialogService';
+import type {DrawingResponse} from '../../../types/ApiSchema';
+import IconButton from '../../Controls/IconButton';
+
+interface Props {
+  drawing: DrawingResponse;
+}
+
+export default function DrawingMenuButton({drawing}: Props) {
+  const {dialogs} = useServices();
+  const navigation = useNavigation();
+  const isOwner = useViewer()?.id === drawing.artist.id;
+  const viewerDate = useLocalDate();
+  const deletion = useDeleteDrawing(drawing.id);
+  const reportActions = useReportActions('drawing', drawing.id, drawing.artist);
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: 'Delete this drawing?',
+      message: getDeletionMessage(drawing, viewerDate),
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deletion.mutate(undefined, {onSuccess: () => navigation.goBack()});
+    }
+  }
+
+  const ownerActions: MenuAction[] = [
+    {
+      label: 'Edit title and caption',
+      icon: faPen,
+      onPress: () =>
+        navigation.navigate('EditDrawing', {drawingId: drawing.id}),
+    },
+    {
+      label: 'Delete',
+      icon: faTrash,
+      isDestructive: true,
+      onPress: confirmDeletion,
+    },
+  ];
+
+  return (
+    <IconButton
+      icon={faEllipsis}
+      label="Drawing options"
+      isDisabled={deletion.isPending}
+      onPress={() =>
+        dialogs.showMenu(
+          drawing.title || 'Drawing',
+          isOwner ? ownerActions : reportActions,
+        )
+      }
+    />
+  );
+}

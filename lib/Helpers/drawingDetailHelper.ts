@@ -1,0 +1,19 @@
+import type {DrawingResponse} from '../../types/ApiSchema';
+
+export function describeDrawing({title, artist}: DrawingResponse): string {
+  return `${title || 'A drawing'} by ${artist.handle}`;
+}
+
+/** Returns the confirmation's message, which says what deletion does to the streak. */
+export function getDeletionMessage(
+  drawing: DrawingResponse,
+  viewerDate: string,
+): string {
+  const consequence = "Its likes and comments go too. This can't be undone.";
+  if (drawing.themeMonth === null || drawing.status === 'removed') {
+    return consequence;
+  }
+  return drawing.localDate < viewerDate
+    ? `That day still counts for your streak. ${consequence}`
+    : `Today reopens, so you can post another for your streak. ${consequence}`;
+}
