@@ -1,10 +1,12 @@
 import {faEarthEurope} from '@fortawesome/free-solid-svg-icons/faEarthEurope';
 import {faSignature} from '@fortawesome/free-solid-svg-icons/faSignature';
+import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {isTransientError} from '../../../lib/Helpers/errorHelper';
 import {getErrorMessage} from '../../../lib/Helpers/errorMessageHelper';
 import {getHandleError} from '../../../lib/Helpers/signInHelper';
 import {TEXT_LIMITS} from '../../../lib/Helpers/textHelper';
+import {formatTimeZoneCity} from '../../../lib/Helpers/timeZoneHelper';
 import {useServices} from '../../../lib/Hooks/useServices';
 import {useChooseHandle} from '../../../lib/Hooks/useSignIn';
 import AppText from '../../Controls/AppText';
@@ -13,6 +15,7 @@ import FormTextField from '../../Controls/FormTextField';
 import IconCircle from '../../Controls/IconCircle';
 import ListGroup from '../../Controls/ListGroup';
 import ListRow from '../../Controls/ListRow';
+import TimeZonePicker from '../../Controls/TimeZonePicker';
 import SignInLayout from './SignInLayout';
 
 interface Props {
@@ -22,8 +25,12 @@ interface Props {
 export default function HandleStep({onChangeEmail}: Props) {
   const {adapters, session} = useServices();
   const {error, isPending, mutate, reset} = useChooseHandle();
-  const {control, handleSubmit, watch} = useForm({
-    defaultValues: {handle: '', timeZone: adapters.clock.getDeviceTimeZone()},
+  const [timeZone, setTimeZone] = useState(() =>
+    adapters.clock.getDeviceTimeZone(),
+  );
+  const [isPickingZone, setIsPickingZone] = useState(false);
+  const {control, handleSubmit} = useForm({
+    defaultValues: {handle: ''},
   });
   const submitHandle = handleSubmit(({handle, timeZone}) =>
     mutate({handle: handle.trim(), timeZone}),
@@ -34,6 +41,20 @@ export default function HandleStep({onChangeEmail}: Props) {
     session.signOut();
   }
 
+  function selectTimeZone(selectedZone: string): void {
+    setTimeZone(selectedZone);
+    setIsPickingZone(false);
+  }
+
+  if (isPickingZone) {
+    return (
+      <TimeZonePicker
+        value={timeZone}
+        onSelect={selectTimeZone}
+        onClose={() => setIsPickingZone(false)}
+      />
+    );
+  }
   return (
     <SignInLayout>
       <IconCircle icon={faSignature} size={60} />
@@ -63,8 +84,9 @@ export default function HandleStep({onChangeEmail}: Props) {
         <ListRow
           icon={faEarthEurope}
           label="Time zone"
-          description="Your day ends at midnight here"
-          value={watch('timeZone')}
+          description="Your day ends at its midnight"
+          value={formatTimeZoneCity(timeZone)}
+          onPress={() => setIsPickingZone(true)}
         />
       </ListGroup>
       <Button

@@ -1,16 +1,11 @@
 import {StyleSheet, View} from 'react-native';
-import {useServices} from '../../../lib/Hooks/useServices';
+import {useOpenServerPage} from '../../../lib/Hooks/useOpenServerPage';
 import {spacing} from '../../../styles/layout';
 import AppText from '../../Controls/AppText';
 import Button from '../../Controls/Button';
 
 export default function PolicyLinks() {
-  const {adapters, apiUrl, dialogs} = useServices();
-
-  function openPage(path: string): void {
-    adapters.linking.openUrl(`${apiUrl}${path}`).catch(dialogs.showError);
-  }
-
+  const openPage = useOpenServerPage();
   return (
     <View style={styles.container}>
       <AppText variant="secondary" color="textSecondary" align="center">
