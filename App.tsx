@@ -1,5 +1,5 @@
 import {ErrorBoundary} from 'react-error-boundary';
-import {StatusBar} from 'react-native';
+import {StatusBar, StyleSheet, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -7,24 +7,27 @@ import {
 } from 'react-native-safe-area-context';
 import AppLoader, {type AppProps} from './components/App/AppLoader';
 import CrashScreen from './components/App/CrashScreen';
-import {createThemedStyles, useIsDarkMode} from './styles/theme';
+import {darkColors, lightColors} from './styles/colors';
+import {DarkModeContext} from './styles/theme';
 
 export default function App(props: AppProps) {
-  const styles = useStyles();
+  const isDarkMode = useColorScheme() === 'dark';
+  const {background} = isDarkMode ? darkColors : lightColors;
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureHandlerRootView
+      style={[styles.root, {backgroundColor: background}]}>
+      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <StatusBar
-          barStyle={useIsDarkMode() ? 'light-content' : 'dark-content'}
-        />
-        <ErrorBoundary FallbackComponent={CrashScreen}>
-          <AppLoader {...props} />
-        </ErrorBoundary>
+        <DarkModeContext value={isDarkMode}>
+          <ErrorBoundary FallbackComponent={CrashScreen}>
+            <AppLoader {...props} />
+          </ErrorBoundary>
+        </DarkModeContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  root: {flex: 1, backgroundColor: colors.background},
-}));
+const styles = StyleSheet.create({
+  root: {flex: 1},
+});

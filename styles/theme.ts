@@ -1,8 +1,12 @@
-import {StyleSheet, useColorScheme} from 'react-native';
+import {createContext, useContext} from 'react';
+import {StyleSheet} from 'react-native';
 import {type Colors, darkColors, lightColors} from './colors';
 
+/** The root provides it, so that the app holds one subscription to the color scheme. */
+export const DarkModeContext = createContext(false);
+
 export function useIsDarkMode(): boolean {
-  return useColorScheme() === 'dark';
+  return useContext(DarkModeContext);
 }
 
 export function useColors(): Colors {

@@ -61,6 +61,7 @@ export default function PagedList<Item>({
       ListFooterComponent={<PagedListFooter query={query} />}
       contentContainerStyle={StyleSheet.flatten([
         styles.content,
+        !query.items?.length && styles.emptyContent,
         contentContainerStyle,
       ])}
       {...listProps}
@@ -70,4 +71,5 @@ export default function PagedList<Item>({
 
 const styles = StyleSheet.create({
   content: {paddingHorizontal: spacing.gutter, paddingBottom: spacing.section},
+  emptyContent: {flexGrow: 1},
 });
