@@ -1,3 +1,6 @@
 import type {PostedDrawingResponse} from './ApiSchema';
 
-export type PostedParams = {result: PostedDrawingResponse};
+export type PostedParams = {
+  result: PostedDrawingResponse;
+  challengeIds: string[];
+};

@@ -1,0 +1,159 @@
+import {faBan} from '@fortawesome/free-solid-svg-icons/faBan';
+import {useForm, useWatch} from 'react-hook-form';
+import {Keyboard} from 'react-native';
+import {
+  hasAnyTarget,
+  restrictToAvailable,
+  type TargetSelection,
+} from '../../../lib/Helpers/drawingFormHelper';
+import {ERROR_MESSAGES} from '../../../lib/Helpers/errorMessageHelper';
+import {TEXT_LIMITS} from '../../../lib/Helpers/textHelper';
+import {useDiscardGuard} from '../../../lib/Hooks/useDiscardGuard';
+import {useImageSelection} from '../../../lib/Hooks/useImageSelection';
+import {usePostDrawing} from '../../../lib/Hooks/usePostDrawing';
+import {usePostTargets} from '../../../lib/Hooks/usePostTargets';
+import {useMember} from '../../../lib/Hooks/useViewer';
+import type {
+  DrawingFormValues,
+  QueuedUpload,
+  UploadImage,
+} from '../../../types/Uploads';
+import Button from '../../Controls/Button';
+import Callout from '../../Controls/Callout';
+import FormTextField from '../../Controls/FormTextField';
+import InlineError from '../../Controls/InlineError';
+import PhotoAccessDenied from '../../Controls/PhotoAccessDenied';
+import Screen from '../../Controls/Screen';
+import ScreenHeader from '../../Controls/ScreenHeader';
+import ScreenScrollView from '../../Controls/ScreenScrollView';
+import CountsForField from './CountsForField';
+import DrawingImageField from './DrawingImageField';
+import UploadingStep from './UploadingStep';
+
+const TITLE = 'Post drawing';
+
+interface Props {
+  defaultValues: DrawingFormValues;
+  initialImage: UploadImage | null;
+  replacedUpload?: QueuedUpload;
+}
+
+export default function DrawingForm({
+  defaultValues,
+  initialImage,
+  replacedUpload,
+}: Props) {
+  const member = useMember();
+  const targets = usePostTargets();
+  const imageSelection = useImageSelection('free', initialImage);
+  const {image} = imageSelection;
+  const {control, formState, handleSubmit, setFocus, setValue} = useForm({
+    defaultValues,
+    mode: 'onChange',
+  });
+  const [themeTicked, challengeIds] = useWatch({
+    control,
+    name: ['themeTicked', 'challengeIds'],
+  });
+  const selection = restrictToAvailable({themeTicked, challengeIds}, targets);
+  const disableGuard = useDiscardGuard(
+    formState.isDirty || image !== initialImage,
+    replacedUpload ? undefined : 'Discard this drawing?',
+  );
+  const {postDrawing, isStoring, hasStoringFailed, clientUploadId} =
+    usePostDrawing({replacedUpload, onStored: disableGuard});
+
+  function changeSelection(newSelection: TargetSelection): void {
+    setValue('themeTicked', newSelection.themeTicked);
+    setValue('challengeIds', newSelection.challengeIds);
+  }
+
+  function submitDrawing({title, caption}: DrawingFormValues): void {
+    Keyboard.dismiss();
+    if (image && hasAnyTarget(selection)) {
+      postDrawing({
+        ...selection,
+        title: title.trim(),
+        caption: caption.trim(),
+        image,
+        ownerId: member.id,
+        localDate: targets.localDate,
+      });
+    }
+  }
+
+  /** It is shown beside the button, because its field may be scrolled out of view. */
+  function getSubmitError(): string | null {
+    if (!image) {
+      return 'Add a picture of your drawing first.';
+    }
+    if (!hasAnyTarget(selection)) {
+      return ERROR_MESSAGES.nothing_to_count_for;
+    }
+    return hasStoringFailed
+      ? "We couldn't save this on your phone. Free up some space and try again."
+      : null;
+  }
+
+  const header = <ScreenHeader title={TITLE} isModal />;
+  if (imageSelection.deniedSource) {
+    return <PhotoAccessDenied title={TITLE} selection={imageSelection} />;
+  }
+  if (clientUploadId && image) {
+    return (
+      <Screen header={header}>
+        <UploadingStep clientUploadId={clientUploadId} image={image} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      header={header}
+      footer={
+        <>
+          {formState.isSubmitted && <InlineError message={getSubmitError()} />}
+          <Button
+            label="Post"
+            isLoading={isStoring}
+            isDisabled={member.isSuspended}
+            onPress={handleSubmit(submitDrawing)}
+          />
+        </>
+      }>
+      <ScreenScrollView>
+        {member.isSuspended && (
+          <Callout
+            icon={faBan}
+            tone="danger"
+            title="Posting is paused"
+            message={ERROR_MESSAGES.account_suspended}
+          />
+        )}
+        <DrawingImageField selection={imageSelection} />
+        <FormTextField
+          control={control}
+          name="title"
+          label="Title"
+          placeholder="Optional"
+          characterLimit={TEXT_LIMITS.title}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('caption')}
+        />
+        <FormTextField
+          control={control}
+          name="caption"
+          label="Caption"
+          placeholder="What did you use? What did you notice?"
+          characterLimit={TEXT_LIMITS.caption}
+          multiline
+        />
+        <CountsForField
+          targets={targets}
+          selection={selection}
+          onChange={changeSelection}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+import type {
+  QueuedUpload,
+  UploadDraft,
+  UploadOutcome,
+} from '../../types/Uploads';
+import {useServices} from './useServices';
+
+interface Options {
+  /** The refused upload that the draft replaces. */
+  replacedUpload: QueuedUpload | undefined;
+  onStored(): void;
+}
+
+interface PostDrawingState {
+  postDrawing(draft: UploadDraft): void;
+  isStoring: boolean;
+  hasStoringFailed: boolean;
+  /** Defined once the draft is in the upload queue. */
+  clientUploadId: string | undefined;
+}
+
+/** Queues a draft, waits for its first attempt, then opens Today. */
+export function usePostDrawing({
+  replacedUpload,
+  onStored,
+}: Options): PostDrawingState {
+  const {dialogs, uploadQueue} = useServices();
+  const navigation = useNavigation();
+
+  function showOutcome(outcome: UploadOutcome, draft: UploadDraft): void {
+    if (!navigation.isFocused()) {
+      return uploadQueue.announceOutcome(outcome);
+    }
+    navigation.navigate('Tabs', {screen: 'Today'}, {pop: true});
+    if (outcome.status === 'posted') {
+      const {challengeIds} = draft;
+      navigation.navigate('Posted', {result: outcome.result, challengeIds});
+    }
+  }
+
+  const {data, isError, isPending, mutate} = useMutation({
+    mutationFn: (draft: UploadDraft) => uploadQueue.addUpload(draft),
+    onSuccess({firstOutcome}, draft) {
+      onStored();
+      if (replacedUpload) {
+        uploadQueue.discardUpload(replacedUpload).catch(dialogs.showError);
+      }
+      firstOutcome.then(outcome => showOutcome(outcome, draft));
+    },
+  });
+
+  return {
+    postDrawing: mutate,
+    isStoring: isPending,
+    hasStoringFailed: isError,
+    clientUploadId: data?.clientUploadId,
+  };
+}
