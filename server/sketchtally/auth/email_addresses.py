@@ -10,10 +10,12 @@ from sketchtally.models.user import EMAIL_MAX_LENGTH
 def normalize_email(email: str) -> str:
     """Return the lower-case form that identifies an account."""
     try:
-        return validate_email(email.strip().lower(), check_deliverability=False).normalized
+        address = validate_email(email.strip().lower(), check_deliverability=False)
     except EmailNotValidError as error:
         # The library's message can quote part of the address.
         raise ValueError("email must be an address of the form name@domain") from error
+    # Every SMTP server accepts the ASCII form. A non-ASCII local part has none.
+    return address.ascii_email or address.normalized
 
 
 EmailAddress = Annotated[

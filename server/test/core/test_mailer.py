@@ -54,6 +54,12 @@ async def test_message_has_the_code_as_text_and_html(client, inbox):
     assert inbox.get_last_code() in message.get_body(["html"]).get_content()
 
 
+async def test_international_domain_needs_no_smtputf8_support(client, inbox):
+    await request_code(client, "ink@Bücher.example.com")
+
+    assert inbox.messages[0]["To"] == "ink@xn--bcher-kva.example.com"
+
+
 # aiosmtpd assigns its own deprecated attribute during AUTH.
 @pytest.mark.filterwarnings("ignore:Session.login_data")
 async def test_login_follows_starttls(client, settings, tls_context):
