@@ -94,6 +94,7 @@ ul {
 }
 
 time {
+  display: inline-block;
   color: var(--text-secondary);
   font-size: 0.8125rem;
 }
@@ -287,6 +288,7 @@ time {
 }
 
 .empty-state p {
+  text-wrap: balance;
   color: var(--text-secondary);
 }
 

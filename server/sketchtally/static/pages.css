@@ -244,7 +244,7 @@
 }
 
 [data-achievement='drawings_100'] {
-  --badge-color: #0e7490;
+  --badge-color: #0f766e;
 }
 
 .gallery-month + .gallery-month {
@@ -384,6 +384,20 @@
   background: var(--selected-fill);
   color: var(--selected-text);
   font-weight: 500;
+}
+
+/* Narrow screens */
+
+@media (max-width: 22rem) {
+  .card-footer {
+    display: grid;
+    gap: 0;
+    padding-bottom: 10px;
+  }
+
+  .card-footer a {
+    margin-block: -4px -10px;
+  }
 }
 
 /* Wide screens */
