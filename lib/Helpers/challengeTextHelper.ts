@@ -24,30 +24,29 @@ export function formatChallengeProgress({
 }
 
 function formatNextDate(
-  challenge: ChallengeResponse,
+  {startDate, endDate}: ChallengeResponse,
   localDate: string,
 ): string | null {
-  const {startDate, endDate} = challenge;
   if (startDate && startDate > localDate) {
     return `starts ${formatChallengeDate(startDate, localDate)}`;
   }
   if (endDate === localDate) {
     return 'ends today';
   }
-  return (
-    endDate &&
-    `${endDate < localDate ? 'ended' : 'ends'} ${formatChallengeDate(endDate, localDate)}`
-  );
+  return endDate && `ends ${formatChallengeDate(endDate, localDate)}`;
 }
 
-/** "At your own pace", "Daily · ends 8 February". */
+/** Describes an active or upcoming challenge: "Daily · ends 8 February". */
 export function formatChallengeSchedule(
   challenge: ChallengeResponse,
   localDate: string,
 ): string {
-  const pace = challenge.type === 'daily' ? 'Daily' : 'At your own pace';
+  const isDaily = challenge.type === 'daily';
   const nextDate = formatNextDate(challenge, localDate);
-  return nextDate ? `${pace} · ${nextDate}` : pace;
+  if (!nextDate) {
+    return isDaily ? 'One a day' : 'At your own pace';
+  }
+  return `${isDaily ? 'Daily' : 'Any pace'} · ${nextDate}`;
 }
 
 /** "63 drawings to go", "Today is done · 18 days to go". */
@@ -56,10 +55,14 @@ export function formatChallengeRemainder(
   localDate: string,
 ): string {
   const {progress, target, type} = challenge;
-  const remainder = `${formatQuantity(Math.max(0, target - progress), CHALLENGE_UNITS[type])} to go`;
-  const isDayDone =
-    type === 'daily' &&
-    getChallengeState(challenge, localDate) === 'active' &&
-    isLatestPostDate(challenge, localDate);
-  return isDayDone ? `Today is done · ${remainder}` : remainder;
+  const remainder = formatQuantity(
+    Math.max(0, target - progress),
+    CHALLENGE_UNITS[type],
+  );
+  if (getChallengeState(challenge, localDate) === 'ended') {
+    return `${remainder} short. Extend it to finish.`;
+  }
+  return type === 'daily' && isLatestPostDate(challenge, localDate)
+    ? `Today is done · ${remainder} to go`
+    : `${remainder} to go`;
 }

@@ -1,6 +1,6 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useRef} from 'react';
 import {Controller, type UseFormReturn, useFormState} from 'react-hook-form';
-import {StyleSheet} from 'react-native';
+import {type ScrollView, StyleSheet} from 'react-native';
 import {
   buildChallengeRequest,
   type ChallengeFormValues,
@@ -55,16 +55,25 @@ export default function ChallengeForm({
 }: Props) {
   const {control} = form;
   const {error, isPending, mutate} = mutation;
-  const disableGuard = useDiscardGuard(useFormState({control}).isDirty);
+  const {errors, isDirty} = useFormState({control});
+  const disableGuard = useDiscardGuard(isDirty);
+  const scrollRef = useRef<ScrollView>(null);
 
-  const submitChallenge = form.handleSubmit(values =>
+  // Focus reveals an invalid text field. The dates, which come last, take no focus.
+  function revealDateError(): void {
+    if (errors.endDate) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }
+
+  function saveChallenge(values: ChallengeFormValues): void {
     mutate(buildChallengeRequest(values), {
       onSuccess(challenge: ChallengeResponse) {
         disableGuard();
         onSaved(challenge);
       },
-    }),
-  );
+    });
+  }
 
   return (
     <Screen
@@ -75,11 +84,14 @@ export default function ChallengeForm({
           <Button
             label={submitLabel}
             isLoading={isPending}
-            onPress={submitChallenge}
+            onPress={form.handleSubmit(saveChallenge, revealDateError)}
           />
         </>
       }>
-      <ScreenScrollView contentContainerStyle={styles.content}>
+      <ScreenScrollView
+        scrollRef={scrollRef}
+        onContentSizeChange={revealDateError}
+        contentContainerStyle={styles.content}>
         {children}
         <FormTextField
           control={control}

@@ -32,6 +32,7 @@ export default function TargetField({control}: Props) {
           description={`1 to ${formatQuantity(MAX_CHALLENGE_TARGET, unit)}`}
           trailing={
             <NumberStepper
+              ref={field.ref}
               label="Target"
               value={field.value}
               minimum={1}

@@ -42,5 +42,13 @@ export default function ChallengeCelebration({challenge, completedAt}: Props) {
 
 const styles = StyleSheet.create({
   card: {gap: spacing.tight},
-  trophy: {alignItems: 'center', paddingVertical: spacing.small},
+  // Clips the confetti above the text.
+  trophy: {
+    alignItems: 'center',
+    overflow: 'hidden',
+    marginTop: -spacing.gutter,
+    marginHorizontal: -spacing.gutter,
+    paddingTop: spacing.section,
+    paddingBottom: spacing.gap,
+  },
 });

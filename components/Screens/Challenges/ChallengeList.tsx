@@ -26,6 +26,7 @@ export default function ChallengeList() {
           options={FILTER_OPTIONS}
           value={filter}
           onChange={setFilter}
+          isStretched
         />
       </View>
       <PagedList

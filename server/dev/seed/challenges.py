@@ -26,8 +26,6 @@ class SampleChallenge:
     final_status: ChallengeStatus | None = None
 
 
-_HEAD_SAMPLE_NAMES = ("head-bob", "head-bun", "head-glasses", "head-curls")
-
 # Oldest first. The completed challenge leads, so that its achievement carries its own date.
 _SAMPLE_CHALLENGES = (
     SampleChallenge(
@@ -58,7 +56,7 @@ _SAMPLE_CHALLENGES = (
         name="100 heads",
         target=100,
         post_day_offsets=range(-38, -1),
-        sample_names=_HEAD_SAMPLE_NAMES,
+        sample_names=("head-glasses", *("head-bun", "head-glasses", "head-curls", "head-bob") * 9),
     ),
     SampleChallenge(
         handle="moss_ink",

@@ -1,8 +1,10 @@
 import asyncio
+from datetime import date
 
 import pytest
 from sqlalchemy import func, select
 
+from sketchtally.core.dates import list_month_weekdays
 from sketchtally.media.deletions import retry_image_deletions
 from sketchtally.models.base import Base
 from sketchtally.models.drawing import Drawing
@@ -10,6 +12,7 @@ from sketchtally.models.user import User
 from test.account_data.helpers import PERSONAL_TEXT, like_and_comment
 from test.auth.helpers import build_auth_headers, sign_in
 from test.drawings.helpers import get_error, post_drawing, send_drawing
+from test.streaks.helpers import credit_dates
 
 USER_REFERENCES = {
     str(foreign_key.parent): foreign_key.parent
@@ -125,7 +128,7 @@ async def test_job_deletes_the_images_that_a_failing_store_kept(
     assert image_store.images == {}
 
 
-@pytest.mark.parametrize("path_prefix", ["/users"])
+@pytest.mark.parametrize("path_prefix", ["/users", "/u"])
 async def test_gallery_is_not_found(established_member, client, path_prefix):
     path = f"{path_prefix}/{established_member.handle}"
     assert (await client.get(path)).status_code == 200
@@ -171,6 +174,15 @@ async def test_other_members_notices_lose_the_deleted_member(established_member,
     await delete_account(established_member)
 
     assert (await other_member.client.get("/me/notices")).json()["items"] == []
+
+
+async def test_deleted_member_is_not_eligible_for_the_draw(established_member, admin, session):
+    await credit_dates(session, established_member, list_month_weekdays(date(2026, 12, 1)))
+    assert (await admin.client.get("/admin/draws/2026-12")).json()["eligibleCount"] == 1
+
+    await delete_account(established_member)
+
+    assert (await admin.client.get("/admin/draws/2026-12")).json()["eligibleCount"] == 0
 
 
 async def test_members_who_interacted_can_be_deleted_simultaneously(
