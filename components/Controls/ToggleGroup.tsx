@@ -8,7 +8,7 @@ interface Props<Value> {
   label: string;
   options: readonly {value: Value; label: string}[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   /** Divides the full width among the options. */
   isStretched?: boolean;
 }

@@ -1,3 +1,4 @@
+import {execFileSync} from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 
@@ -16,7 +17,17 @@ export function getSampleImagePath(name = 'mushrooms') {
 
 /** Arranges and inspects server state through the public API. */
 export class ApiDriver {
-  constructor(readonly url: string) {}
+  constructor(
+    readonly url: string,
+    private readonly databaseUrl: string,
+  ) {}
+
+  /** Runs the `sketchtally` command against this server's database. */
+  runCommand(...args: string[]) {
+    execFileSync('server/.venv/bin/sketchtally', args, {
+      env: {...process.env, DATABASE_URL: this.databaseUrl},
+    });
+  }
 
   /** Returns the JSON body, and throws for an error status. */
   async sendRequest(

@@ -11,7 +11,7 @@ export const START_TIME = '2027-01-21T15:00:00Z';
 
 const MAINTENANCE_URL = getDatabaseUrl('postgres');
 
-function getDatabaseUrl(databaseName: string) {
+export function getDatabaseUrl(databaseName: string) {
   const url = new URL(process.env.DATABASE_URL ?? 'postgresql:///');
   url.pathname = `/${databaseName}`;
   return url.href;

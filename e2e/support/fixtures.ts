@@ -4,6 +4,7 @@ import {
   copyDataset,
   createDatasetName,
   deleteDataset,
+  getDatabaseUrl,
   startApiServer,
 } from './apiServer';
 import {AppDriver} from './AppDriver';
@@ -29,7 +30,7 @@ export const test = base.extend<Fixtures>({
       copyDataset(process.env.SEED_DATASET_NAME!, datasetName);
     }
     const {url, stopServer} = await startApiServer(datasetName);
-    await provideFixture(new ApiDriver(url));
+    await provideFixture(new ApiDriver(url, getDatabaseUrl(datasetName)));
     await stopServer();
     deleteDataset(datasetName);
   },

@@ -32,7 +32,7 @@ export default function HandleStep({onChangeEmail}: Props) {
   const {control, handleSubmit} = useForm({
     defaultValues: {handle: ''},
   });
-  const submitHandle = handleSubmit(({handle, timeZone}) =>
+  const submitHandle = handleSubmit(({handle}) =>
     mutate({handle: handle.trim(), timeZone}),
   );
 
