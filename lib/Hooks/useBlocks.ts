@@ -21,7 +21,7 @@ interface BlockChange {
 
 interface BlockActions {
   /** Asks for confirmation first. */
-  blockMember(handle: string): Promise<void>;
+  blockMember(handle: string, onBlocked?: () => void): Promise<void>;
   unblockMember(handle: string): void;
   isPending: boolean;
 }
@@ -101,7 +101,7 @@ export function useBlockMember(): BlockActions {
   });
 
   return {
-    async blockMember(handle) {
+    async blockMember(handle, onBlocked) {
       const isConfirmed = await dialogs.requestConfirmation({
         title: `Block ${handle}?`,
         message:
@@ -110,7 +110,7 @@ export function useBlockMember(): BlockActions {
         isDestructive: true,
       });
       if (isConfirmed) {
-        mutate({handle, isBlocked: true});
+        mutate({handle, isBlocked: true}, {onSuccess: onBlocked});
       }
     },
     unblockMember: handle => mutate({handle, isBlocked: false}),
