@@ -36,7 +36,7 @@ interface Props {
 export default function AchievementBadge({code, isEarned, size}: Props) {
   const colors = useColors();
   const {icon, color} = BADGES[code];
-  const ringWidth = size / 28;
+  const ringWidth = Math.ceil(size / 28);
   return (
     <View
       aria-hidden

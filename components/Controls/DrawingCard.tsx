@@ -71,19 +71,25 @@ export default memo(DrawingCard);
 const styles = StyleSheet.create({
   card: {flexGrow: 1, margin: spacing.gap / 2, padding: 0},
   artwork: {aspectRatio: CARD_IMAGE_ASPECT_RATIO},
-  // With large text or long counts, the counts wrap below the handle.
+  // On a narrow card or with large text, the counts wrap below the handle.
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
     paddingHorizontal: 9,
   },
+  // The negative margins take up the blank space of the like button's target.
   handle: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 52,
-    paddingVertical: spacing.tight,
+    flexBasis: 56,
+    paddingTop: 13,
+    marginBottom: -9,
+    fontSize: 12.5,
   },
-  counts: {flexDirection: 'row', alignItems: 'center'},
+  counts: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: -spacing.tight,
+  },
   comments: {flexDirection: 'row', alignItems: 'center', gap: spacing.tight},
 });

@@ -42,6 +42,8 @@ export default function ThemeBanner({
   const monthName = formatDate(month, 'month');
   const coverUri =
     localCoverUri ?? (theme?.coverUrl && getMediaUrl(theme.coverUrl));
+  // The theme's own screen shows the texts in full.
+  const maxLineCount = onPress ? 3 : undefined;
 
   const banner = (
     <Card variant="banner" style={styles.banner}>
@@ -60,11 +62,15 @@ export default function ThemeBanner({
         <AppText
           variant="title"
           color="onBanner"
+          numberOfLines={maxLineCount}
           maxFontSizeMultiplier={1.4}
           style={styles.title}>
           {title}
         </AppText>
-        <AppText variant="secondary" color="onBannerSecondary">
+        <AppText
+          variant="secondary"
+          color="onBannerSecondary"
+          numberOfLines={maxLineCount}>
           {prompt}
         </AppText>
         {idea ? (

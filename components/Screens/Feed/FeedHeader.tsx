@@ -1,5 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
 import {useViewer} from '../../../lib/Hooks/useViewer';
+import {spacing} from '../../../styles/layout';
 import ActivityButton from '../../Controls/ActivityButton';
 import Button from '../../Controls/Button';
 import Logo from '../../Controls/Logo';
@@ -12,13 +14,13 @@ export default function FeedHeader() {
   return (
     <TabHeader
       title="Sketchtally"
-      leading={<Logo size={30} />}
+      leading={<Logo size={28} />}
       trailing={
         isMember ? (
-          <>
+          <View style={styles.memberActions}>
             <StreakChip />
             <ActivityButton />
-          </>
+          </View>
         ) : (
           <Button
             label="Join"
@@ -30,3 +32,7 @@ export default function FeedHeader() {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  memberActions: {flexDirection: 'row', gap: spacing.tight},
+});
