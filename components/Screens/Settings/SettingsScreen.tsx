@@ -1,3 +1,82 @@
+import {faBan} from '@fortawesome/free-solid-svg-icons/faBan';
+import {faCircleExclamation} from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
+import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
+import {faUserShield} from '@fortawesome/free-solid-svg-icons/faUserShield';
+import {useNavigation} from '@react-navigation/native';
+import {ERROR_MESSAGES} from '../../../lib/Helpers/errorMessageHelper';
+import {useIsAdmin, useMember} from '../../../lib/Hooks/useViewer';
+import {version} from '../../../package.json';
+import AppText from '../../Controls/AppText';
+import Avatar from '../../Controls/Avatar';
+import Callout from '../../Controls/Callout';
+import ListGroup from '../../Controls/ListGroup';
+import ListRow from '../../Controls/ListRow';
+import Screen from '../../Controls/Screen';
+import ScreenHeader from '../../Controls/ScreenHeader';
+import ScreenScrollView from '../../Controls/ScreenScrollView';
+import DataExportRow from './DataExportRow';
+import HabitSettings from './HabitSettings';
+import PoliciesRow from './PoliciesRow';
+import SignOutRow from './SignOutRow';
+
 export default function SettingsScreen() {
-  return null;
+  const navigation = useNavigation();
+  const member = useMember();
+  const isAdmin = useIsAdmin();
+
+  return (
+    <Screen header={<ScreenHeader title="Settings" />}>
+      <ScreenScrollView>
+        {member.isSuspended ? (
+          <Callout
+            icon={faCircleExclamation}
+            tone="warning"
+            title={ERROR_MESSAGES.account_suspended}
+          />
+        ) : (
+          <>
+            <ListGroup>
+              <ListRow
+                leading={<Avatar member={member} size={48} />}
+                label={member.handle}
+                description="Edit profile"
+                onPress={() => navigation.navigate('EditProfile')}
+              />
+            </ListGroup>
+            <HabitSettings />
+          </>
+        )}
+        {isAdmin && (
+          <ListGroup title="Community">
+            <ListRow
+              icon={faUserShield}
+              label="Admin"
+              onPress={() => navigation.navigate('Admin')}
+            />
+          </ListGroup>
+        )}
+        <ListGroup title="Your data">
+          <DataExportRow />
+          <ListRow
+            icon={faBan}
+            label="Blocked members"
+            onPress={() => navigation.navigate('BlockedMembers')}
+          />
+          <PoliciesRow />
+        </ListGroup>
+        <ListGroup title="Account">
+          <SignOutRow />
+          <ListRow
+            icon={faTrash}
+            label="Delete account"
+            isDestructive
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </ListGroup>
+        <AppText variant="secondary" color="textSecondary" align="center">
+          Sketchtally {version}
+        </AppText>
+      </ScreenScrollView>
+    </Screen>
+  );
 }
