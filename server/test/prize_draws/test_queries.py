@@ -62,3 +62,15 @@ async def test_member_sees_winners_without_email_addresses(
         "eligibleCount": 1,
         "winners": [{"id": str(winner.id), "handle": winner.handle, "avatarUrl": None}],
     }
+
+
+async def test_deleted_winner_becomes_anonymous(create_eligible_member, member, run_draw, get_draw):
+    winner = await create_eligible_member()
+    await run_draw()
+
+    await winner.client.delete("/me", params={"handle": winner.handle})
+
+    assert (await get_draw())["winners"] == [
+        {"id": str(winner.id), "handle": None, "email": None, "avatarUrl": None}
+    ]
+    assert (await get_overview(member))["latestResult"]["winners"] == []

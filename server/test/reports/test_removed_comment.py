@@ -24,6 +24,12 @@ async def test_notices_of_the_artist_omit_the_comment(artist):
     assert await list_notice_types(artist) == []
 
 
+async def test_public_page_omits_the_comment(client, drawing, comment):
+    response = await client.get(f"/d/{drawing['id']}")
+
+    assert comment["body"] not in response.raise_for_status().text
+
+
 async def test_author_sees_the_comment_as_removed(commenter, drawing):
     [own_comment] = await list_items(commenter, f"/drawings/{drawing['id']}/comments")
 

@@ -47,6 +47,15 @@ async def test_gallery_counts_omit_the_drawing(member, removed_drawing):
     assert (stats["drawingCount"], stats["receivedLikeCount"], stats["currentStreak"]) == (0, 0, 0)
 
 
+@pytest.mark.parametrize("path", ["/", "/u/artist"])
+async def test_public_page_omits_the_drawing(client, admin, drawing, path):
+    assert drawing["id"] in (await client.get(path)).text
+
+    await moderate_target(admin, "drawing", drawing["id"])
+
+    assert drawing["id"] not in (await client.get(path)).text
+
+
 async def test_notices_of_others_omit_the_drawing(artist, commenter, admin, drawing, comment):
     await moderate_target(admin, "comment", comment["id"])
     await moderate_target(admin, "drawing", drawing["id"])

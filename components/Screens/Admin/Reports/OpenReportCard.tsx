@@ -1,0 +1,49 @@
+import {StyleSheet, View} from 'react-native';
+import {describeTarget} from '../../../../lib/Helpers/moderationHelper';
+import {useReportResolution} from '../../../../lib/Hooks/useModeration';
+import {spacing} from '../../../../styles/layout';
+import type {ReportGroup} from '../../../../types/ApiSchema';
+import Button from '../../../Controls/Button';
+import TargetCard from './TargetCard';
+
+interface Props {
+  group: ReportGroup;
+}
+
+export default function OpenReportCard({group}: Props) {
+  const {dismissal, sanction} = useReportResolution(group);
+  const isMember = group.targetType === 'member';
+  const sanctionLabel = isMember ? 'Suspend' : 'Remove';
+  const targetName = describeTarget(group);
+  return (
+    <TargetCard target={group}>
+      <View style={styles.buttons}>
+        <Button
+          label="Dismiss"
+          accessibilityLabel={`Dismiss report on ${targetName}`}
+          variant="secondary"
+          isCompact
+          isLoading={dismissal.isPending}
+          isDisabled={sanction.isPending}
+          onPress={dismissal.execute}
+          style={styles.button}
+        />
+        <Button
+          label={sanctionLabel}
+          accessibilityLabel={`${sanctionLabel} ${targetName}`}
+          variant="danger"
+          isCompact
+          isLoading={sanction.isPending}
+          isDisabled={dismissal.isPending}
+          onPress={sanction.execute}
+          style={styles.button}
+        />
+      </View>
+    </TargetCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small},
+  button: {flexGrow: 1},
+});

@@ -1,0 +1,76 @@
+import {View} from 'react-native';
+import {useMediaUrl} from '../../../../lib/Hooks/useMediaUrl';
+import {radius, spacing} from '../../../../styles/layout';
+import {createThemedStyles} from '../../../../styles/theme';
+import type {ReportGroup} from '../../../../types/ApiSchema';
+import AppText from '../../../Controls/AppText';
+import Artwork from '../../../Controls/Artwork';
+import Avatar from '../../../Controls/Avatar';
+
+const SIDE_IMAGE_SIZE = 56;
+
+interface Props {
+  target: ReportGroup;
+}
+
+/** The reported drawing, comment or profile, uncropped and in full. */
+export default function TargetContent({target}: Props) {
+  const {commentBody, drawing, member} = target;
+  const styles = useStyles();
+  const getMediaUrl = useMediaUrl();
+
+  if (!drawing) {
+    return (
+      <View style={[styles.panel, styles.row]}>
+        <Avatar member={member} size={SIDE_IMAGE_SIZE} />
+        <AppText
+          color={member.bio ? 'text' : 'textSecondary'}
+          style={styles.rowText}>
+          {member.bio || 'No bio'}
+        </AppText>
+      </View>
+    );
+  }
+  const uri = getMediaUrl(drawing.thumbnailKey);
+  if (commentBody !== null) {
+    return (
+      <View style={[styles.panel, styles.row]}>
+        <Artwork
+          uri={uri}
+          averageColor={drawing.averageColor}
+          style={styles.thumbnail}
+        />
+        <AppText style={styles.rowText}>{commentBody}</AppText>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.panel}>
+      <Artwork uri={uri} resizeMode="contain" style={styles.artwork} />
+      <View>
+        <AppText variant="bodyStrong">
+          {drawing.title || 'Untitled drawing'}
+        </AppText>
+        {drawing.caption ? <AppText>{drawing.caption}</AppText> : null}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  panel: {
+    gap: spacing.gap,
+    padding: spacing.gap,
+    borderRadius: radius.control,
+    backgroundColor: colors.surfaceMuted,
+  },
+  row: {flexDirection: 'row', alignItems: 'center'},
+  rowText: {flex: 1},
+  thumbnail: {
+    alignSelf: 'flex-start',
+    width: SIDE_IMAGE_SIZE,
+    height: SIDE_IMAGE_SIZE,
+    borderRadius: radius.toggle,
+  },
+  artwork: {aspectRatio: 1.7},
+}));
