@@ -2,8 +2,10 @@
 
 import logging
 from collections.abc import Iterable, Sequence
+from contextlib import suppress
 from datetime import datetime
 
+import anyio
 from sqlalchemy import ARRAY, Text, any_, delete, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -15,8 +17,9 @@ from sketchtally.models.pending_image_deletion import PendingImageDeletion
 logger = logging.getLogger(__name__)
 
 RETRY_BATCH_SIZE = 5000
-# After this many failures the store itself is taken to be failing, and the batch is abandoned.
-MAX_FAILURE_COUNT = 5
+# A response waits for its deletions, so those that take longer than this are left to the job.
+REQUEST_TIME_LIMIT_SECONDS = 5
+JOB_TIME_LIMIT_SECONDS = 300
 
 
 async def schedule_image_deletion(
@@ -49,24 +52,27 @@ async def retry_image_deletions(
         .order_by(PendingImageDeletion.delete_after.desc())
         .limit(RETRY_BATCH_SIZE)
     )
-    await delete_pending_images(session, image_store, keys=keys.all())
+    await delete_pending_images(
+        session, image_store, keys=keys.all(), time_limit_seconds=JOB_TIME_LIMIT_SECONDS
+    )
 
 
 async def delete_pending_images(
-    session: AsyncSession, image_store: ImageStore, *, keys: Sequence[str]
+    session: AsyncSession,
+    image_store: ImageStore,
+    *,
+    keys: Sequence[str],
+    time_limit_seconds: float = REQUEST_TIME_LIMIT_SECONDS,
 ) -> None:
-    """Delete the files now. A key whose deletion fails stays pending."""
+    """Delete the files now. A key stays pending if its deletion fails or time runs out."""
     deleted_keys = []
-    failure_count = 0
-    for key in keys:
-        try:
-            await image_store.delete_image(key)
-            deleted_keys.append(key)
-        except ImageStoreError as error:
-            logger.warning("Image deletion failed and stays pending: %s", error)
-            failure_count += 1
-            if failure_count == MAX_FAILURE_COUNT:
-                break
+    with anyio.move_on_after(time_limit_seconds):
+        for key in keys:
+            with suppress(ImageStoreError):
+                await image_store.delete_image(key)
+                deleted_keys.append(key)
+    if pending_count := len(keys) - len(deleted_keys):
+        logger.warning("%d of %d image deletions stay pending", pending_count, len(keys))
     await remove_pending_deletions(session, keys=deleted_keys)
 
 

@@ -1,3 +1,4 @@
+import asyncio
 from datetime import timedelta
 from io import BytesIO
 
@@ -5,7 +6,12 @@ import pytest
 from sqlalchemy import func, select
 
 from sketchtally.core.database import open_transaction
-from sketchtally.media.deletions import retry_image_deletions, schedule_image_deletion
+from sketchtally.media.deletions import (
+    add_pending_deletions,
+    delete_pending_images,
+    retry_image_deletions,
+    schedule_image_deletion,
+)
 from sketchtally.media.uploads import UNCOMMITTED_IMAGE_LIFETIME, rotate_image_key, store_image
 from sketchtally.models.pending_image_deletion import PendingImageDeletion
 from test.media.image_files import build_jpeg
@@ -98,6 +104,13 @@ async def test_job_retries_failed_deletion(image_store, delete_images, run_delet
     image_store.is_failing = False
     await run_deletion_job()
     assert image_store.images == {}
+
+
+async def test_deletion_returns_when_store_does_not_answer(session, image_store, current_time):
+    image_store.delete_image = lambda key: asyncio.Event().wait()
+    await add_pending_deletions(session, keys=["a.jpg"], delete_after=current_time)
+    await delete_pending_images(session, image_store, keys=["a.jpg"], time_limit_seconds=0)
+    assert await session.scalar(select(PendingImageDeletion.image_key)) == "a.jpg"
 
 
 async def test_rotation_moves_image_to_new_key(
