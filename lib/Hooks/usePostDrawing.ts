@@ -1,9 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
+import {useRef} from 'react';
 import type {
   QueuedUpload,
   UploadDraft,
   UploadOutcome,
+  UploadRecord,
 } from '../../types/Uploads';
 import {useServices} from './useServices';
 
@@ -18,7 +20,7 @@ interface PostDrawingState {
   isStoring: boolean;
   hasStoringFailed: boolean;
   /** Defined once the draft is in the upload queue. */
-  clientUploadId: string | undefined;
+  record: UploadRecord | undefined;
 }
 
 /** Queues a draft, waits for its first attempt, then opens Today. */
@@ -28,6 +30,8 @@ export function usePostDrawing({
 }: Options): PostDrawingState {
   const {dialogs, uploadQueue} = useServices();
   const navigation = useNavigation();
+  // A second press can arrive before the render that disables the button.
+  const isSubmitted = useRef(false);
 
   function showOutcome(outcome: UploadOutcome, draft: UploadDraft): void {
     if (!navigation.isFocused()) {
@@ -49,12 +53,20 @@ export function usePostDrawing({
       }
       firstOutcome.then(outcome => showOutcome(outcome, draft));
     },
+    onError() {
+      isSubmitted.current = false;
+    },
   });
 
   return {
-    postDrawing: mutate,
+    postDrawing(draft) {
+      if (!isSubmitted.current) {
+        isSubmitted.current = true;
+        mutate(draft);
+      }
+    },
     isStoring: isPending,
     hasStoringFailed: isError,
-    clientUploadId: data?.clientUploadId,
+    record: data?.record,
   };
 }

@@ -1,7 +1,11 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
-import type {QueuedUpload, UploadImage} from '../../types/Uploads';
+import type {
+  QueuedUpload,
+  UploadImage,
+  UploadRecord,
+} from '../../types/Uploads';
 import {isPendingThemePost} from '../Helpers/uploadQueueHelper';
 import {findStoredImage} from '../Services/uploadStorageService';
 import {useServices} from './useServices';
@@ -43,7 +47,7 @@ export function useUploadPercentage(clientUploadId: string): number {
 
 /** Returns an upload's stored image: undefined while it loads, null if it is missing. */
 export function useQueuedImage(
-  upload: QueuedUpload,
+  upload: UploadRecord,
 ): UploadImage | null | undefined {
   const {adapters} = useServices();
   const [image, setImage] = useState<UploadImage | null>();

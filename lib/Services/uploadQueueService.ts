@@ -3,6 +3,7 @@ import type {
   QueuedUpload,
   UploadDraft,
   UploadOutcome,
+  UploadRecord,
 } from '../../types/Uploads';
 import {describeOutcome} from '../Helpers/uploadTextHelper';
 import {selectIsOffline} from './connectivityService';
@@ -20,7 +21,7 @@ import {
 import {createUploadWorker} from './uploadWorkerService';
 
 export interface AddedUpload {
-  clientUploadId: string;
+  record: UploadRecord;
   /** Resolves after the first attempt, or as soon as the app is offline. */
   firstOutcome: Promise<UploadOutcome>;
 }
@@ -73,7 +74,7 @@ export async function createUploadQueueService(
     store.appendUpload(record);
     reportWaitingIfOffline();
     worker.sendWaitingUploads();
-    return {clientUploadId: record.clientUploadId, firstOutcome};
+    return {record, firstOutcome};
   }
 
   async function discardUpload(upload: QueuedUpload): Promise<void> {

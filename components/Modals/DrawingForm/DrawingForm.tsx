@@ -60,8 +60,10 @@ export default function DrawingForm({
     formState.isDirty || image !== initialImage,
     replacedUpload ? undefined : 'Discard this drawing?',
   );
-  const {postDrawing, isStoring, hasStoringFailed, clientUploadId} =
-    usePostDrawing({replacedUpload, onStored: disableGuard});
+  const {postDrawing, isStoring, hasStoringFailed, record} = usePostDrawing({
+    replacedUpload,
+    onStored: disableGuard,
+  });
 
   function changeSelection(newSelection: TargetSelection): void {
     setValue('themeTicked', newSelection.themeTicked);
@@ -99,10 +101,10 @@ export default function DrawingForm({
   if (imageSelection.deniedSource) {
     return <PhotoAccessDenied title={TITLE} selection={imageSelection} />;
   }
-  if (clientUploadId && image) {
+  if (record) {
     return (
       <Screen header={header}>
-        <UploadingStep clientUploadId={clientUploadId} image={image} />
+        <UploadingStep record={record} />
       </Screen>
     );
   }

@@ -1,7 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../../../lib/Hooks/useAnnouncement';
+import {useQueuedImage} from '../../../lib/Hooks/useQueuedUploads';
 import {spacing} from '../../../styles/layout';
-import type {UploadImage} from '../../../types/Uploads';
+import type {UploadRecord} from '../../../types/Uploads';
 import AppText from '../../Controls/AppText';
 import ScreenScrollView from '../../Controls/ScreenScrollView';
 import UploadImagePreview from '../../Controls/UploadImagePreview';
@@ -10,24 +11,28 @@ import UploadProgressBar from '../../Controls/UploadProgressBar';
 const HEADING = 'Uploading your drawing';
 
 interface Props {
-  clientUploadId: string;
-  image: UploadImage;
+  record: UploadRecord;
 }
 
-export default function UploadingStep({clientUploadId, image}: Props) {
+export default function UploadingStep({record}: Props) {
+  const image = useQueuedImage(record);
   useAnnouncement(HEADING);
   return (
     <ScreenScrollView contentContainerStyle={styles.content}>
-      <UploadImagePreview
-        image={image}
-        resizeMode="contain"
-        style={styles.preview}
-      />
+      <View style={styles.preview}>
+        {image && (
+          <UploadImagePreview
+            image={image}
+            resizeMode="contain"
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </View>
       <View style={styles.status}>
         <AppText role="heading" variant="heading" align="center">
           {HEADING}
         </AppText>
-        <UploadProgressBar clientUploadId={clientUploadId} />
+        <UploadProgressBar clientUploadId={record.clientUploadId} />
         <AppText variant="secondary" color="textSecondary" align="center">
           It's saved on your phone, so you can close this and carry on.
         </AppText>
