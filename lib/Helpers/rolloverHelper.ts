@@ -38,7 +38,7 @@ function getUnpostedState(
 }
 
 /** Returns the days of `month`, which is the month of `saved` or a later one. */
-export function rollOverDays(
+function rollOverDays(
   saved: TodayResponse,
   month: string,
   localDate: string,

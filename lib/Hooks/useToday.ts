@@ -5,6 +5,7 @@ import {readData} from '../Apis/httpClient';
 import {queryKeys} from '../Helpers/queryKeyHelper';
 import {rollOverToday} from '../Helpers/rolloverHelper';
 import {useLocalDate} from './useLocalDate';
+import {useQueuedThemeDates} from './useQueuedUploads';
 import {useServices} from './useServices';
 import {useViewer} from './useViewer';
 
@@ -12,6 +13,7 @@ import {useViewer} from './useViewer';
 export function useToday(): UseQueryResult<TodayResponse> {
   const {api, queryClient} = useServices();
   const localDate = useLocalDate();
+  const queuedDates = useQueuedThemeDates();
 
   useEffect(() => {
     const queryKey = queryKeys.progress.today;
@@ -27,8 +29,8 @@ export function useToday(): UseQueryResult<TodayResponse> {
     queryFn: () => readData(api.GET('/me/today')),
     enabled: useViewer() !== null,
     select: useCallback(
-      (saved: TodayResponse) => rollOverToday(saved, localDate),
-      [localDate],
+      (saved: TodayResponse) => rollOverToday(saved, localDate, queuedDates),
+      [localDate, queuedDates],
     ),
   });
 }

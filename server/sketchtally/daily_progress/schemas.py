@@ -25,6 +25,8 @@ class CalendarDay(Schema):
 
 class CalendarResponse(Schema):
     month: Month
+    posted_weekday_count: int
+    month_weekday_count: int
     days: list[CalendarDay]
 
 

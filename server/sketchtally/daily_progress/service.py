@@ -95,7 +95,13 @@ async def build_calendar(
     day_states = get_day_states(
         month, post_dates=theme_posts, today=today, joined_on=member.joined_on
     )
-    return CalendarResponse(month=month, days=_build_days(day_states, theme_posts))
+    weekday_counts = count_weekdays(day_states)
+    return CalendarResponse(
+        month=month,
+        posted_weekday_count=weekday_counts.posted,
+        month_weekday_count=weekday_counts.total,
+        days=_build_days(day_states, theme_posts),
+    )
 
 
 async def _get_theme_posts(

@@ -108,6 +108,7 @@ async def test_calendar_lists_an_earlier_month(session, create_member):
 
     calendar = (await member.client.get("/me/calendar/2026-12")).json()
 
+    assert (calendar["postedWeekdayCount"], calendar["monthWeekdayCount"]) == (1, 23)
     assert [day["state"] for day in calendar["days"][1:5]] == [
         "before_joining",
         "posted",

@@ -1,0 +1,63 @@
+import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {
+  getDrawingSuggestion,
+  getOpenDayMessage,
+} from '../../../lib/Helpers/todayTextHelper';
+import {useOpenDrawingForm} from '../../../lib/Hooks/useOpenDrawingForm';
+import {spacing} from '../../../styles/layout';
+import type {TodayResponse} from '../../../types/ApiSchema';
+import AppText from '../../Controls/AppText';
+import Button from '../../Controls/Button';
+
+interface Props {
+  today: TodayResponse;
+  style: StyleProp<ViewStyle>;
+}
+
+export default function OpenDayPrompt({today, style}: Props) {
+  const openDrawingForm = useOpenDrawingForm();
+  const {label, subject} = getDrawingSuggestion(today);
+  const message = getOpenDayMessage(today);
+  return (
+    <View style={[styles.prompt, style]}>
+      <View style={styles.suggestion}>
+        <AppText variant="overline" color="onBannerSecondary">
+          {label}
+        </AppText>
+        <AppText variant="bodyStrong" color="onBanner">
+          {subject}
+        </AppText>
+      </View>
+      <Button
+        label="Post drawing"
+        variant="streak"
+        icon={faCamera}
+        isCompact
+        onPress={openDrawingForm}
+        style={styles.button}
+      />
+      {message && (
+        <AppText
+          variant="secondary"
+          color="onBannerSecondary"
+          style={styles.message}>
+          {message}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.small,
+  },
+  // The suggestion takes a shared row's spare width. A long one pushes the button to a full row.
+  suggestion: {flexGrow: 100, flexShrink: 1},
+  button: {flexGrow: 1},
+  message: {width: '100%'},
+});

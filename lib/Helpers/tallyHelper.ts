@@ -1,0 +1,51 @@
+import {addDays, formatDate, getWeekdayIndex, isWeekday} from './dateHelper';
+import {getNextDayMessage} from './todayTextHelper';
+
+export type TallyMark = 'new' | 'posted' | 'unposted';
+
+export const WEEKDAY_COUNT = 5;
+
+const THURSDAY_INDEX = 3;
+const MARK_COUNT_TEXTS = [
+  'One mark',
+  'Two marks',
+  'Three marks',
+  'Four marks',
+  'All five marks',
+];
+
+/** Returns the marks from Monday to Sunday in the week of `newPostDate`. */
+export function buildWeekTally(
+  newPostDate: string,
+  postDates: string[],
+): TallyMark[] {
+  const monday = addDays(newPostDate, -getWeekdayIndex(newPostDate));
+  return Array.from({length: 7}, (_, index) => {
+    const date = addDays(monday, index);
+    if (date === newPostDate) {
+      return 'new';
+    }
+    return postDates.includes(date) ? 'posted' : 'unposted';
+  });
+}
+
+export function describeWeekTally(
+  marks: TallyMark[],
+  newPostDate: string,
+  localDate: string,
+): string {
+  if (newPostDate !== localDate) {
+    return `Counted for ${formatDate(newPostDate, 'weekdayDayMonth')}.`;
+  }
+  if (!isWeekday(newPostDate)) {
+    return 'A weekend bonus: one more day on your streak.';
+  }
+  const markCount = marks
+    .slice(0, WEEKDAY_COUNT)
+    .filter(mark => mark !== 'unposted').length;
+  const nextStep =
+    getWeekdayIndex(newPostDate) === THURSDAY_INDEX && markCount > 1
+      ? 'Friday crosses them off.'
+      : getNextDayMessage(newPostDate);
+  return `${MARK_COUNT_TEXTS[markCount - 1]} this week. ${nextStep}`;
+}
