@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Uuid, all_, and_, any_, bindparam, case, func, literal_column, or_, select
+from sqlalchemy import Uuid, all_, and_, bindparam, case, func, literal_column, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.core.media_urls import build_media_url
@@ -22,9 +22,9 @@ _IS_LIKE_NOTICE = Notice.type == NoticeType.DRAWING_LIKED
 _IS_COMMENT_NOTICE = Notice.type == NoticeType.DRAWING_COMMENTED
 
 _HIDDEN_USER_IDS = func.array(select_hidden_user_ids(_RECIPIENT_ID).scalar_subquery())
+# A like notice neither names nor counts the recipient, or a member with a block.
 _OMITTED_LIKER_IDS = func.array_append(_HIDDEN_USER_IDS, _RECIPIENT_ID)
 
-# Both subqueries read a few index entries, however many likes the drawing has.
 _LATEST_LIKER_ID = (
     select(Like.user_id)
     .where(Like.drawing_id == Notice.drawing_id, Like.user_id != all_(_OMITTED_LIKER_IDS))
@@ -33,21 +33,35 @@ _LATEST_LIKER_ID = (
     .correlate(Notice)
     .scalar_subquery()
 )
-_OMITTED_LIKE_COUNT = (
-    select(func.count())
-    .where(Like.drawing_id == Notice.drawing_id, Like.user_id == any_(_OMITTED_LIKER_IDS))
-    .correlate(Notice)
+_OMITTED_LIKER_ID = func.unnest(_OMITTED_LIKER_IDS).column_valued("omitted_liker_id")
+# A scalar subquery is one primary-key lookup per omitted member. PostgreSQL can plan a join or
+# an IN condition as a scan of all the drawing's likes.
+_OMITTED_LIKE = (
+    select(Like.user_id)
+    .where(Like.drawing_id == Notice.drawing_id, Like.user_id == _OMITTED_LIKER_ID)
+    .correlate_except(Like)
     .scalar_subquery()
+)
+_OMITTED_LIKE_COUNT = (
+    select(func.count(_OMITTED_LIKER_ID)).where(_OMITTED_LIKE.is_not(None)).scalar_subquery()
 )
 
 _ACTOR_ID = case((_IS_LIKE_NOTICE, _LATEST_LIKER_ID), (_IS_COMMENT_NOTICE, Comment.user_id))
+# The limit keeps PostgreSQL from planning this as a hash join over all users.
+_ACTOR = (
+    select(User.id.label("actor_id"), User.handle, User.avatar_key)
+    .where(User.id == _ACTOR_ID)
+    .limit(literal_column("1"))
+    .correlate_except(User)
+    .lateral("actor")
+)
 _OTHER_ACTOR_COUNT = case((_IS_LIKE_NOTICE, Drawing.like_count - _OMITTED_LIKE_COUNT - 1), else_=0)
 _DRAWING_IS_SHOWN = or_(
     Drawing.user_id == _RECIPIENT_ID,
     and_(DRAWING_IS_VISIBLE, Drawing.user_id != all_(_HIDDEN_USER_IDS)),
 )
 _NOTICE_IS_VISIBLE = or_(
-    and_(_IS_LIKE_NOTICE, DRAWING_IS_VISIBLE, User.id.is_not(None)),
+    and_(_IS_LIKE_NOTICE, DRAWING_IS_VISIBLE, _ACTOR.c.actor_id.is_not(None)),
     and_(
         _IS_COMMENT_NOTICE,
         DRAWING_IS_VISIBLE,
@@ -63,7 +77,7 @@ _SELECT_VISIBLE_NOTICES = (
     select(Notice.id)
     .outerjoin(Drawing, Drawing.id == Notice.drawing_id)
     .outerjoin(Comment, Comment.id == Notice.comment_id)
-    .outerjoin(User, User.id == _ACTOR_ID)
+    .outerjoin(_ACTOR, true())
     .where(Notice.user_id == _RECIPIENT_ID, _NOTICE_IS_VISIBLE)
 )
 _NOTICES_QUERY = KeysetQuery(
@@ -78,9 +92,7 @@ _NOTICES_QUERY = KeysetQuery(
         Drawing.thumbnail_key,
         Drawing.average_color,
         Comment.body,
-        User.id.label("actor_id"),
-        User.handle,
-        User.avatar_key,
+        _ACTOR,
         _OTHER_ACTOR_COUNT.label("other_actor_count"),
     ),
     sort_columns=[Notice.created_at, Notice.id],
