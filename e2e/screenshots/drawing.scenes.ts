@@ -49,7 +49,7 @@ test('own drawing with the longest texts', async ({api, app, page}) => {
   await createComment(api, artist, drawing, 'W'.repeat(60));
   await launchAtDrawing(app, drawing, artist);
   await app.pressButton('Drawing options');
-  await app.pressButton('Edit title and caption');
+  await app.pressButton('Edit caption and title');
   await captureScreen(page, 'drawing-edit');
 
   await app.pressButton('Close');

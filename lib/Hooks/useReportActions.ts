@@ -11,6 +11,7 @@ export function useReportActions(
   targetType: 'drawing' | 'comment',
   targetId: string,
   owner: MemberSummary,
+  onBlocked?: () => void,
 ): MenuAction[] {
   const navigation = useNavigation();
   const requireMember = useRequireMember();
@@ -28,7 +29,7 @@ export function useReportActions(
       label: `Block ${owner.handle}`,
       icon: faBan,
       isDestructive: true,
-      onPress: () => requireMember(() => blockMember(owner.handle)),
+      onPress: () => requireMember(() => blockMember(owner.handle, onBlocked)),
     },
   ];
 }

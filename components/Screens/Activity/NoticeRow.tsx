@@ -56,7 +56,7 @@ function NoticeRow({notice, isUnread}: Props) {
         <AppText>
           <AppText style={styles.subject}>{subject}</AppText> {predicate}
           <AppText variant="secondary" color="textSecondary">
-            {` ·\u00a0${elapsedTime}`}
+            {`\u00a0·\u00a0${elapsedTime}`}
           </AppText>
         </AppText>
         {commentBody !== null && (

@@ -29,7 +29,12 @@ function CommentRow({comment, artistId, onDelete}: Props) {
   const navigation = useNavigation();
   const viewerId = useViewer()?.id;
   const elapsedTime = useElapsedTime(comment.createdAt);
-  const reportActions = useReportActions('comment', comment.id, author);
+  const reportActions = useReportActions(
+    'comment',
+    comment.id,
+    author,
+    author.id === artistId ? navigation.goBack : undefined,
+  );
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await dialogs.requestConfirmation({

@@ -91,10 +91,14 @@ export default function DrawingDetail({drawing, onRefresh}: Props) {
       }>
       <PagedList
         listRef={listRef}
-        query={query}
+        query={
+          drawing.commentCount > 0
+            ? query
+            : {...query, items: query.items ?? []}
+        }
         keyExtractor={comment => comment.id}
         renderItem={({item}) => renderComment(item)}
-        skeleton={drawing.commentCount > 0 ? skeleton : emptyState}
+        skeleton={skeleton}
         emptyState={emptyState}
         onRefresh={onRefresh}
         ListHeaderComponent={

@@ -36,12 +36,7 @@ export default function DrawingImage({drawing}: Props) {
       onLayout={event => setFrameSize(event.nativeEvent.layout)}
       style={[styles.frame, {aspectRatio}]}>
       {frameSize && (
-        // SnapbackZoom keeps the size that it measured during a pinch.
-        <SnapbackZoom
-          key={frameSize.width}
-          minScale={1}
-          onTap={openViewer}
-          onDoubleTap={openViewer}>
+        <SnapbackZoom minScale={1} onTap={openViewer} onDoubleTap={openViewer}>
           <FullArtwork drawing={drawing} frameSize={frameSize} />
         </SnapbackZoom>
       )}

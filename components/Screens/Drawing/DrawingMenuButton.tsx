@@ -22,7 +22,12 @@ export default function DrawingMenuButton({drawing}: Props) {
   const isOwner = useViewer()?.id === drawing.artist.id;
   const viewerDate = useLocalDate();
   const deletion = useDeleteDrawing(drawing.id);
-  const reportActions = useReportActions('drawing', drawing.id, drawing.artist);
+  const reportActions = useReportActions(
+    'drawing',
+    drawing.id,
+    drawing.artist,
+    navigation.goBack,
+  );
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await dialogs.requestConfirmation({
@@ -38,7 +43,7 @@ export default function DrawingMenuButton({drawing}: Props) {
 
   const ownerActions: MenuAction[] = [
     {
-      label: 'Edit title and caption',
+      label: 'Edit caption and title',
       icon: faPen,
       onPress: () =>
         navigation.navigate('EditDrawing', {drawingId: drawing.id}),
