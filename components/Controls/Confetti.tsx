@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {
   Easing,
@@ -11,10 +11,11 @@ import Animated, {
 import {darkColors} from '../../styles/colors';
 import {radius} from '../../styles/layout';
 
-const PIECE_COUNT = 34;
+const PIECE_COUNT = 40;
 const START_DELAY_MS = 350;
 const BURST_DURATION_MS = 1400;
-const MAX_OFFSET = {x: 195, y: 140};
+// Pieces may overshoot the parent's sides and top, but not the text below it.
+const MAX_OFFSET_RATIO = {sideways: 0.58, up: 0.75, down: 0.48};
 // Successive multiples of the golden angle look random and never cluster.
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 // The ground is navy in both color schemes.
@@ -27,13 +28,17 @@ const PIECE_COLORS = [
 
 interface PieceProps {
   index: number;
+  area: {width: number; height: number};
   progress: SharedValue<number>;
 }
 
-function ConfettiPiece({index, progress}: PieceProps) {
+function ConfettiPiece({index, area, progress}: PieceProps) {
   const distance = 0.6 + 0.4 * (index / PIECE_COUNT);
-  const offsetX = Math.cos(index * GOLDEN_ANGLE) * distance * MAX_OFFSET.x;
-  const offsetY = Math.sin(index * GOLDEN_ANGLE) * distance * MAX_OFFSET.y;
+  const unitX = Math.cos(index * GOLDEN_ANGLE) * distance;
+  const unitY = Math.sin(index * GOLDEN_ANGLE) * distance;
+  const {sideways, up, down} = MAX_OFFSET_RATIO;
+  const offsetX = unitX * area.width * sideways;
+  const offsetY = unitY * area.height * (unitY < 0 ? up : down);
   const rotationDegrees = 200 + ((index * 67) % 360);
   const motionStyle = useAnimatedStyle(() => ({
     opacity: Math.min(1, progress.get() * 4),
@@ -45,13 +50,14 @@ function ConfettiPiece({index, progress}: PieceProps) {
   }));
   const shapeStyle = {
     height: 9 + (index % 3) * 5,
-    backgroundColor: PIECE_COLORS[index % PIECE_COLORS.length],
+    backgroundColor: PIECE_COLORS[Math.floor(index / 3) % PIECE_COLORS.length],
   };
   return <Animated.View style={[styles.piece, shapeStyle, motionStyle]} />;
 }
 
 /** Bursts from the center of its parent and stays. With Reduce Motion it is still. */
 export default function Confetti() {
+  const [area, setArea] = useState({width: 0, height: 0});
   const progress = useSharedValue(0);
 
   useEffect(() => {
@@ -65,9 +71,17 @@ export default function Confetti() {
   }, [progress]);
 
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
+    <View
+      aria-hidden
+      onLayout={event => setArea(event.nativeEvent.layout)}
+      style={[StyleSheet.absoluteFill, styles.layer]}>
       {Array.from({length: PIECE_COUNT}, (_, index) => (
-        <ConfettiPiece key={index} index={index} progress={progress} />
+        <ConfettiPiece
+          key={index}
+          index={index}
+          area={area}
+          progress={progress}
+        />
       ))}
     </View>
   );

@@ -51,7 +51,13 @@ export function getDrawingSuggestion({theme, localDate}: TodayResponse): {
 }
 
 /** Returns the encouragement for an unposted today, if it needs any. */
-export function getOpenDayMessage(today: TodayResponse): string | undefined {
+export function getOpenDayMessage(
+  today: TodayResponse,
+  queuedDates: string[],
+): string | undefined {
+  if (queuedDates.length > 0) {
+    return 'Your streak catches up once your saved drawing uploads.';
+  }
   if (today.bestStreak === 0) {
     return 'One drawing starts your streak.';
   }

@@ -36,8 +36,9 @@ export default function ChallengeOutcome({challengeId, result}: Props) {
         icon={
           <IconCircle icon={faInfo} size={OUTCOME_ICON_SIZE} tone="warning" />
         }
-        label="Not counted"
-        title={`${challenge?.name ?? 'One challenge'} isn't taking drawings for this day`}
+        label="Not counted for"
+        title={challenge?.name ?? 'One challenge'}
+        detail="It isn't taking drawings for this day."
       />
     );
   }

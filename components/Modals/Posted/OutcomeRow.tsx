@@ -19,9 +19,10 @@ interface Props {
   icon: ReactNode;
   label: string;
   title: string;
+  detail?: string;
 }
 
-export default function OutcomeRow({icon, label, title}: Props) {
+export default function OutcomeRow({icon, label, title, detail}: Props) {
   const styles = useStyles();
   const progress = useSharedValue(0);
   const entranceStyle = useAnimatedStyle(() => ({
@@ -41,6 +42,11 @@ export default function OutcomeRow({icon, label, title}: Props) {
           {label}
         </AppText>
         <AppText variant="bodyStrong">{title}</AppText>
+        {detail && (
+          <AppText variant="secondary" color="textSecondary">
+            {detail}
+          </AppText>
+        )}
       </View>
     </Animated.View>
   );

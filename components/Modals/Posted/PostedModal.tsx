@@ -1,3 +1,4 @@
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {useAnnouncement} from '../../../lib/Hooks/useAnnouncement';
 import {useMediaUrl} from '../../../lib/Hooks/useMediaUrl';
 import type {RootScreenProps} from '../../../types/Navigation';
@@ -8,7 +9,6 @@ import ChallengeOutcome from './ChallengeOutcome';
 import GalleryOutcome from './GalleryOutcome';
 import OutcomeRow, {OUTCOME_ICON_SIZE} from './OutcomeRow';
 import StreakOutcome from './StreakOutcome';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 // The print's long edge as a share of the screen height. It is smaller when rows follow.
 const PRINT_HEIGHT_RATIO = 0.29;

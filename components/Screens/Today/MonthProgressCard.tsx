@@ -24,7 +24,14 @@ function Meter({label, value, total, color}: MeterProps) {
         {label}
       </AppText>
       <AppText variant="heading" style={styles.count}>
-        {value} of {total}
+        {value}
+        {value > total ? (
+          <AppText
+            variant="secondary"
+            color="textSecondary">{` · goal ${total}`}</AppText>
+        ) : (
+          ` of ${total}`
+        )}
       </AppText>
       <ProgressBar label={label} value={value} total={total} color={color} />
     </View>

@@ -5,6 +5,7 @@ import {
   getOpenDayMessage,
 } from '../../../lib/Helpers/todayTextHelper';
 import {useOpenDrawingForm} from '../../../lib/Hooks/useOpenDrawingForm';
+import {useQueuedThemeDates} from '../../../lib/Hooks/useQueuedUploads';
 import {spacing} from '../../../styles/layout';
 import type {TodayResponse} from '../../../types/ApiSchema';
 import AppText from '../../Controls/AppText';
@@ -18,7 +19,7 @@ interface Props {
 export default function OpenDayPrompt({today, style}: Props) {
   const openDrawingForm = useOpenDrawingForm();
   const {label, subject} = getDrawingSuggestion(today);
-  const message = getOpenDayMessage(today);
+  const message = getOpenDayMessage(today, useQueuedThemeDates());
   return (
     <View style={[styles.prompt, style]}>
       <View style={styles.suggestion}>

@@ -41,7 +41,7 @@ test.each([
 test('points to the next drawing after a missed day', () => {
   const today = buildToday({currentStreak: 0, bestStreak: 9});
 
-  expect(getOpenDayMessage(today)).toMatch(/starts a new streak/);
+  expect(getOpenDayMessage(today, [])).toMatch(/starts a new streak/);
 });
 
 test('says that a weekend is optional', () => {
@@ -51,5 +51,11 @@ test('says that a weekend is optional', () => {
     bestStreak: 5,
   });
 
-  expect(getOpenDayMessage(today)).toMatch(/optional/);
+  expect(getOpenDayMessage(today, [])).toMatch(/optional/);
+});
+
+test('does not call a streak over while an earlier drawing is queued', () => {
+  const today = buildToday({currentStreak: 0, bestStreak: 9});
+
+  expect(getOpenDayMessage(today, ['2027-01-12'])).toMatch(/catches up/);
 });
