@@ -14,7 +14,7 @@ const BENEFITS = [
   {
     icon: faBullseye,
     label: 'Pick a goal',
-    description: '100 heads, a month of ink, or your own.',
+    description: '100 heads, or one of your own.',
   },
   {
     icon: faPause,
@@ -24,7 +24,7 @@ const BENEFITS = [
   {
     icon: faImages,
     label: 'See yourself improve',
-    description: 'First and latest drawing, side by side.',
+    description: 'First and latest, side by side.',
   },
 ];
 

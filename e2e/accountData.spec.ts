@@ -1,0 +1,50 @@
+import {execFileSync} from 'node:child_process';
+import fs from 'node:fs';
+import {MEMBER_EMAIL} from './support/ApiDriver';
+import type {AppDriver} from './support/AppDriver';
+import {expect, test} from './support/fixtures';
+import {submitDrawing} from './support/postingSteps';
+import {openSettings} from './support/settingsSteps';
+
+async function deleteAccount(app: AppDriver) {
+  await openSettings(app);
+  await app.pressButton('Delete account');
+  await app.getField('Type moss_ink to confirm').fill('Moss_Ink ');
+  await app.pressButton('Delete my account');
+  await app.getText(/Your account is deleted/).waitFor();
+}
+
+test.beforeEach(async ({api, app}) => {
+  await app.launchApp({account: await api.signIn(MEMBER_EMAIL)});
+});
+
+test('deleting the account signs out, and its gallery is not found', async ({api, app, page}) => {
+  await deleteAccount(app);
+
+  await expect(app.getButton('Join')).toBeVisible();
+  await page.goto(`${api.url}/u/moss_ink`);
+  await expect(page.getByRole('heading', {name: 'Not found'})).toBeVisible();
+});
+
+test('deleting the account drops its queued uploads', async ({api, app, page}) => {
+  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+  await page.route(`${api.url}/drawings`, route => route.fulfill({status: 503}));
+  await submitDrawing(app, {title: 'Unsent sketch'});
+  await expect.poll(readStorage).toContain('Unsent sketch');
+
+  await deleteAccount(app);
+
+  expect(await readStorage()).not.toContain('Unsent sketch');
+});
+
+test('the export hands every drawing to the share sheet', async ({api, app, page}, testInfo) => {
+  await openSettings(app);
+
+  const download = page.waitForEvent('download');
+  await app.pressButton('Download my data');
+
+  const outputDirectory = testInfo.outputPath('export');
+  execFileSync('poetry', ['run', 'python', '-m', 'zipfile', '--extract', await (await download).path(), outputDirectory], {cwd: 'server'});
+  const {stats} = await api.sendRequest('GET', '/users/moss_ink');
+  expect(fs.readdirSync(`${outputDirectory}/drawings`)).toHaveLength(stats.drawingCount);
+});
