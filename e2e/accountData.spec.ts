@@ -18,7 +18,11 @@ test.beforeEach(async ({api, app}) => {
   await app.launchApp({account: await api.signIn(MEMBER_EMAIL)});
 });
 
-test('deleting the account signs out, and its gallery is not found', async ({api, app, page}) => {
+test('deleting the account signs out, and its gallery is not found', async ({
+  api,
+  app,
+  page,
+}) => {
   await deleteAccount(app);
 
   await expect(app.getButton('Join')).toBeVisible();
@@ -26,9 +30,15 @@ test('deleting the account signs out, and its gallery is not found', async ({api
   await expect(page.getByRole('heading', {name: 'Not found'})).toBeVisible();
 });
 
-test('deleting the account drops its queued uploads', async ({api, app, page}) => {
+test('deleting the account drops its queued uploads', async ({
+  api,
+  app,
+  page,
+}) => {
   const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
-  await page.route(`${api.url}/drawings`, route => route.fulfill({status: 503}));
+  await page.route(`${api.url}/drawings`, route =>
+    route.fulfill({status: 503}),
+  );
   await submitDrawing(app, {title: 'Unsent sketch'});
   await expect.poll(readStorage).toContain('Unsent sketch');
 
@@ -37,14 +47,32 @@ test('deleting the account drops its queued uploads', async ({api, app, page}) =
   expect(await readStorage()).not.toContain('Unsent sketch');
 });
 
-test('the export hands every drawing to the share sheet', async ({api, app, page}, testInfo) => {
+test('the export hands every drawing to the share sheet', async ({
+  api,
+  app,
+  page,
+}, testInfo) => {
   await openSettings(app);
 
   const download = page.waitForEvent('download');
   await app.pressButton('Download my data');
 
   const outputDirectory = testInfo.outputPath('export');
-  execFileSync('poetry', ['run', 'python', '-m', 'zipfile', '--extract', await (await download).path(), outputDirectory], {cwd: 'server'});
+  execFileSync(
+    'poetry',
+    [
+      'run',
+      'python',
+      '-m',
+      'zipfile',
+      '--extract',
+      await (await download).path(),
+      outputDirectory,
+    ],
+    {cwd: 'server'},
+  );
   const {stats} = await api.sendRequest('GET', '/users/moss_ink');
-  expect(fs.readdirSync(`${outputDirectory}/drawings`)).toHaveLength(stats.drawingCount);
+  expect(fs.readdirSync(`${outputDirectory}/drawings`)).toHaveLength(
+    stats.drawingCount,
+  );
 });

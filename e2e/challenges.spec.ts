@@ -1,9 +1,18 @@
 import {MEMBER_EMAIL} from './support/ApiDriver';
-import {chooseChallengeOption, confirmDate, createChallenge, openChallenge, openChallengesTab} from './support/challengeSteps';
+import {
+  chooseChallengeOption,
+  confirmDate,
+  createChallenge,
+  openChallenge,
+  openChallengesTab,
+} from './support/challengeSteps';
 import {expect, test} from './support/fixtures';
 import {selectImage, submitDrawing} from './support/postingSteps';
 
-test('three drawings complete a challenge of three and earn the achievement', async ({api, app}) => {
+test('three drawings complete a challenge of three and earn the achievement', async ({
+  api,
+  app,
+}) => {
   await openChallengesTab(app, await api.createMember('newcomer'));
   await app.pressButton('New challenge');
   await app.selectToggle('Custom');
@@ -22,7 +31,9 @@ test('three drawings complete a challenge of three and earn the achievement', as
   await app.pressButton('Done');
   await app.openTab('Challenges');
   await app.selectToggle('Completed');
-  await expect(app.getButton('Three hands, 3 of 3 drawings, completed')).toBeVisible();
+  await expect(
+    app.getButton('Three hands, 3 of 3 drawings, completed'),
+  ).toBeVisible();
 });
 
 test('a challenge that ended short can be extended', async ({api, app}) => {
@@ -43,9 +54,15 @@ test.describe('with challenges in progress', () => {
     await app.getText('100 heads').waitFor();
   });
 
-  test('an offline post counts for the theme and two challenges', async ({api, app}) => {
+  test('an offline post counts for the theme and two challenges', async ({
+    api,
+    app,
+  }) => {
     await app.setOffline(true);
-    await submitDrawing(app, {title: 'Inked head', challengeNames: ['100 heads', '31-day ink']});
+    await submitDrawing(app, {
+      title: 'Inked head',
+      challengeNames: ['100 heads', '31-day ink'],
+    });
     await app.getText('Waiting for connection').waitFor();
 
     await app.openTab('Challenges');
@@ -123,7 +140,10 @@ test.describe('with challenges in progress', () => {
     await expect(app.getText('You did it')).toBeVisible();
   });
 
-  test('a date error scrolls into view on a small phone', async ({app, page}) => {
+  test('a date error scrolls into view on a small phone', async ({
+    app,
+    page,
+  }) => {
     await page.setViewportSize({width: 320, height: 568});
     await app.pressButton('New challenge');
     await app.selectToggle('31-day ink');

@@ -1,4 +1,5 @@
 import {
+  type InfiniteData,
   type QueryClient,
   useMutation,
   type UseMutationResult,
@@ -9,8 +10,9 @@ import type {
   ChallengeUpdate,
 } from '../../types/ApiSchema';
 import {readData} from '../Apis/httpClient';
+import {STATUSES_BY_FILTER} from '../Helpers/challengeHelper';
 import {queryKeys} from '../Helpers/queryKeyHelper';
-import {CHALLENGE_LIST_KEYS} from './useChallenges';
+import type {ChallengePage} from './useChallenges';
 import {useServices} from './useServices';
 
 export type ChallengeMutation<Variables> = UseMutationResult<
@@ -19,12 +21,31 @@ export type ChallengeMutation<Variables> = UseMutationResult<
   Variables
 >;
 
-async function refreshLists(queryClient: QueryClient): Promise<void> {
-  await Promise.all(
-    CHALLENGE_LIST_KEYS.map(queryKey =>
-      queryClient.invalidateQueries({queryKey}),
-    ),
+/** Shows the change in each cached list at once, then refetches. Null means deleted. */
+async function updateLists(
+  queryClient: QueryClient,
+  challengeId: string,
+  challenge: ChallengeResponse | null,
+): Promise<void> {
+  const refetches = Object.entries(STATUSES_BY_FILTER).map(
+    ([filter, statuses]) => {
+      const queryKey = queryKeys.challenges.list(filter);
+      const replacement =
+        challenge && statuses.includes(challenge.status) ? [challenge] : [];
+      const updatePage = (page: ChallengePage) => ({
+        ...page,
+        items: page.items.flatMap(item =>
+          item.id === challengeId ? replacement : item,
+        ),
+      });
+      queryClient.setQueryData<InfiniteData<ChallengePage>>(
+        queryKey,
+        data => data && {...data, pages: data.pages.map(updatePage)},
+      );
+      return queryClient.invalidateQueries({queryKey});
+    },
   );
+  await Promise.all(refetches);
 }
 
 function useChallengeMutation<Variables>(
@@ -37,7 +58,7 @@ function useChallengeMutation<Variables>(
       const queryKey = queryKeys.challenges.detail(challenge.id);
       await queryClient.cancelQueries({queryKey});
       queryClient.setQueryData(queryKey, challenge);
-      refreshLists(queryClient);
+      updateLists(queryClient, challenge.id, challenge);
       if (challenge.status === 'completed') {
         // Lowering the target can earn an achievement.
         queryClient.invalidateQueries({queryKey: queryKeys.progress.all});
@@ -72,6 +93,6 @@ export function useDeleteChallenge(
   return useMutation({
     mutationFn: () =>
       readData(api.DELETE('/challenges/{challenge_id}', {params})),
-    onSuccess: () => refreshLists(queryClient),
+    onSuccess: () => updateLists(queryClient, challengeId, null),
   });
 }

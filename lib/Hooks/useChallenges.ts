@@ -14,9 +14,9 @@ import {type Page, type PagedQuery, usePagedQuery} from './usePagedQuery';
 import {useServices} from './useServices';
 import {useViewer} from './useViewer';
 
-type ChallengePage = Page<ChallengeResponse>;
+export type ChallengePage = Page<ChallengeResponse>;
 
-export const CHALLENGE_LIST_KEYS = Object.keys(STATUSES_BY_FILTER).map(
+const CHALLENGE_LIST_KEYS = Object.keys(STATUSES_BY_FILTER).map(
   queryKeys.challenges.list,
 );
 
