@@ -1,12 +1,6 @@
 // Gradle and Xcode bundle releases with this file, so that a missing API_URL
 // fails the build and not the app's launch.
-const fs = require('node:fs');
-const path = require('node:path');
-
-const envPath = path.join(__dirname, '.env');
-if (fs.existsSync(envPath)) {
-  process.loadEnvFile(envPath);
-}
+const config = require('./metro.config');
 
 const {API_URL} = process.env;
 if (!API_URL?.startsWith('https://')) {
@@ -15,4 +9,4 @@ if (!API_URL?.startsWith('https://')) {
   );
 }
 
-module.exports = require('./metro.config');
+module.exports = config;

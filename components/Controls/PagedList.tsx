@@ -9,6 +9,7 @@ import {StyleSheet} from 'react-native';
 import type {PagedQuery} from '../../lib/Hooks/usePagedQuery';
 import {spacing} from '../../styles/layout';
 import ErrorState from './ErrorState';
+import PagedListCell from './PagedListCell';
 import PagedListFooter from './PagedListFooter';
 import PullToRefresh from './PullToRefresh';
 
@@ -57,6 +58,7 @@ export default function PagedList<Item>({
       }
       onEndReachedThreshold={1.5}
       refreshControl={<PullToRefresh onRefresh={refreshAll} />}
+      CellRendererComponent={PagedListCell}
       ListEmptyComponent={query.items ? emptyState : unloadedState}
       ListFooterComponent={<PagedListFooter query={query} />}
       contentContainerStyle={StyleSheet.flatten([
