@@ -1,0 +1,143 @@
+import type {ApiDriver} from './support/ApiDriver';
+import {expect, test} from './support/fixtures';
+import {submitDrawing} from './support/postingSteps';
+
+const WAITING_TEXT = 'Waiting for connection';
+
+async function expectDrawings(api: ApiDriver, expectedDrawings: object[]) {
+  await expect
+    .poll(() => api.sendRequest('GET', '/users/newcomer/drawings'))
+    .toMatchObject({items: expectedDrawings});
+}
+
+test.describe('a drawing posted offline on Thursday', () => {
+  test.beforeEach(async ({api, app}) => {
+    await app.launchApp({account: await api.createMember('newcomer')});
+    await app.setOffline(true);
+    await submitDrawing(app, {title: 'Fern'});
+    await expect(app.getText(WAITING_TEXT)).toBeVisible();
+  });
+
+  test('counts for Thursday after a reconnect on Friday', async ({
+    api,
+    app,
+  }) => {
+    await app.setClock('2027-01-22T09:00:00Z');
+    await app.setOffline(false);
+
+    await expect(app.getText(/^Posted for Thursday 21 January/)).toBeVisible();
+    await expect(app.getText('Saved for Thursday 21 January')).toBeHidden();
+    await expectDrawings(api, [{title: 'Fern', localDate: '2027-01-21'}]);
+  });
+
+  // A reload revokes the object URLs of the picker's and the cropper's files.
+  test("survives a restart and the loss of the picker's file", async ({
+    api,
+    app,
+  }) => {
+    await api.setClock('2027-01-22T09:00:00Z');
+    await app.launchApp();
+    await app.setOffline(false);
+
+    await expectDrawings(api, [{title: 'Fern', localDate: '2027-01-21'}]);
+  });
+
+  test('holds the theme option until midnight', async ({app, page}) => {
+    await app.openTab('Post');
+    await expect(
+      page.getByRole('checkbox', {name: 'Posted today'}),
+    ).toBeDisabled();
+
+    await app.setClock('2027-01-22T08:00:00Z');
+
+    await expect(
+      page.getByRole('checkbox', {name: 'keeps your streak'}),
+    ).toBeChecked();
+  });
+
+  test('is refused on Monday, kept, and can be posted for that day', async ({
+    api,
+    app,
+  }) => {
+    await app.setClock('2027-01-25T09:00:00Z');
+    await app.setOffline(false);
+    await expect(app.getText('Thursday 21 January has closed')).toBeVisible();
+
+    await app.pressButton('Edit');
+    await app.pressButton('Post');
+
+    await app.pressButton('Done');
+    await expect(app.getButton('Edit')).toBeHidden();
+    await expectDrawings(api, [{title: 'Fern', localDate: '2027-01-25'}]);
+  });
+
+  test('waits for its owner while another account is signed in', async ({
+    api,
+    app,
+  }) => {
+    await app.launchApp({account: await api.createMember('flatmate')});
+    await app.openTab('Today');
+    await expect(app.getText(WAITING_TEXT)).toBeHidden();
+    await app.setOffline(false);
+
+    await app.launchApp({account: await api.signIn('newcomer@example.com')});
+
+    await expectDrawings(api, [{title: 'Fern'}]);
+    const {items} = await api.sendRequest('GET', '/users/flatmate/drawings');
+    expect(items).toEqual([]);
+  });
+
+  test('is dropped by a confirmed Discard', async ({app}) => {
+    await app.pressButton('Options for this upload');
+    await app.pressButton('Discard');
+    await app.pressButton('Discard drawing');
+
+    await expect(app.getText(WAITING_TEXT)).toBeHidden();
+  });
+
+  test('warns three hours before its date expires', async ({app, page}) => {
+    await page.evaluate(() =>
+      window.preview.setPermission('notifications', 'granted'),
+    );
+    await app.launchApp();
+
+    await expect
+      .poll(() =>
+        page.evaluate(() => window.preview.getScheduledNotifications()),
+      )
+      .toMatchObject([{triggerTime: '2027-01-22T21:00:00.000Z'}]);
+  });
+});
+
+test('two lost responses leave one drawing, counted once', async ({
+  api,
+  app,
+  page,
+}) => {
+  const account = await api.createMember('newcomer');
+  const body = {name: '100 heads', type: 'count', target: 100};
+  const {id} = await api.sendRequest('POST', '/challenges', {account, body});
+  await app.launchApp({account});
+  // Playwright's own routing cannot forward a multipart body that holds a file.
+  const devTools = await page.context().newCDPSession(page);
+  const statuses: (number | undefined)[] = [];
+  devTools.on(
+    'Fetch.requestPaused',
+    ({requestId, request, responseStatusCode}) =>
+      request.method === 'POST' && statuses.push(responseStatusCode) <= 2
+        ? devTools.send('Fetch.failRequest', {requestId, errorReason: 'Failed'})
+        : devTools.send('Fetch.continueRequest', {requestId}),
+  );
+  await devTools.send('Fetch.enable', {
+    patterns: [{urlPattern: `${api.url}/drawings`, requestStage: 'Response'}],
+  });
+
+  await submitDrawing(app, {title: 'Fern', challengeNames: ['100 heads']});
+
+  await expect(app.getText(/^Posted for Thursday 21 January/)).toBeVisible();
+  expect(statuses).toEqual([201, 200, 200]);
+  await expectDrawings(api, [{title: 'Fern'}]);
+  expect(
+    await api.sendRequest('GET', `/challenges/${id}`, {account}),
+  ).toMatchObject({progress: 1});
+});
