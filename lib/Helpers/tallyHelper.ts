@@ -38,7 +38,7 @@ export function describeWeekTally(
     return `Counted for ${formatDate(newPostDate, 'weekdayDayMonth')}.`;
   }
   if (!isWeekday(newPostDate)) {
-    return 'A weekend bonus: one more day on your streak.';
+    return 'A weekend bonus for your streak.';
   }
   const markCount = marks
     .slice(0, WEEKDAY_COUNT)

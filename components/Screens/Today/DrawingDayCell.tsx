@@ -52,6 +52,7 @@ const useStyles = createThemedStyles(colors => ({
   artwork: {flex: 1, alignItems: 'flex-start'},
   dayNumber: {
     paddingHorizontal: spacing.tight,
+    paddingVertical: 1,
     borderBottomRightRadius: radius.toggle,
     backgroundColor: colors.banner,
   },

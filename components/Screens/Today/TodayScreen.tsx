@@ -14,17 +14,17 @@ const BENEFITS = [
   {
     icon: faFire,
     label: 'Build a streak',
-    description: 'One drawing each weekday. Weekends are optional.',
+    description: 'One drawing a day, weekends off.',
   },
   {
     icon: faCalendarCheck,
     label: 'Watch your month fill up',
-    description: 'Each drawing takes its place on your calendar.',
+    description: 'Each drawing goes on your calendar.',
   },
   {
     icon: faTicket,
     label: 'Enter the prize draw',
-    description: "Post on every weekday of a month and you're in.",
+    description: "Post every weekday and you're in.",
   },
 ];
 

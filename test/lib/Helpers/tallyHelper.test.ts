@@ -27,7 +27,7 @@ test.each([
   [[11, 12, 13, 14], 'Four marks this week. Friday crosses them off.'],
   [[12, 15], 'Two marks this week. Enjoy your weekend.'],
   [[11, 12, 13, 14, 15], 'All five marks this week. Enjoy your weekend.'],
-  [[15, 16], 'A weekend bonus: one more day on your streak.'],
+  [[15, 16], 'A weekend bonus for your streak.'],
 ])('describes posts on the days %j', (dayNumbers, expectedText) => {
   const postDates = dayNumbers.map(toJanuaryDate);
   const localDate = postDates.at(-1);
