@@ -48,6 +48,23 @@ test('a challenge that ended short can be extended', async ({api, app}) => {
   await expect(app.getText('Daily · ends 30 January')).toBeVisible();
 });
 
+test('a challenge started from a draft is offered to that draft', async ({
+  api,
+  app,
+  page,
+}) => {
+  const account = await api.createMember('newcomer');
+  await api.postDrawing(account);
+  await app.launchApp({account});
+  await app.openTab('Post');
+  await selectImage(app);
+
+  await app.pressButton(/^Start a challenge/);
+  await app.pressButton('Start challenge');
+
+  await expect(page.getByRole('checkbox', {name: '100 heads'})).toBeVisible();
+});
+
 test.describe('with challenges in progress', () => {
   test.beforeEach(async ({api, app}) => {
     await openChallengesTab(app, await api.signIn(MEMBER_EMAIL));

@@ -1,3 +1,4 @@
+import type {ChallengeResponse} from '../../../types/ApiSchema';
 import type {RootScreenProps} from '../../../types/Navigation';
 import EditChallengeForm from './EditChallengeForm';
 import NewChallengeForm from './NewChallengeForm';
@@ -6,14 +7,21 @@ export default function ChallengeFormModal({
   navigation,
   route,
 }: RootScreenProps<'ChallengeForm'>) {
+  /** Returns to a draft drawing if there is one, and otherwise opens the challenge. */
+  function closeNewChallengeForm({id}: ChallengeResponse): void {
+    if (navigation.getState().routes.at(-2)?.name === 'DrawingForm') {
+      navigation.goBack();
+    } else {
+      navigation.replace('Challenge', {challengeId: id});
+    }
+  }
+
   return route.params ? (
     <EditChallengeForm
       challengeId={route.params.challengeId}
       onSaved={navigation.goBack}
     />
   ) : (
-    <NewChallengeForm
-      onSaved={({id}) => navigation.replace('Challenge', {challengeId: id})}
-    />
+    <NewChallengeForm onSaved={closeNewChallengeForm} />
   );
 }
