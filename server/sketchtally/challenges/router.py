@@ -2,14 +2,15 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from sketchtally.auth.dependencies import ActiveMember, Member
 from sketchtally.challenges import service
 from sketchtally.challenges.schemas import ChallengeCreation, ChallengeResponse, ChallengeUpdate
 from sketchtally.core.dependencies import CurrentTime, DatabaseSession
 from sketchtally.core.pagination import Page
-from sketchtally.models.challenge import ChallengeStatus
+from sketchtally.models.challenge import Challenge, ChallengeStatus
+from sketchtally.users.repeated_requests import find_created_row_id
 
 router = APIRouter(tags=["challenges"])
 
@@ -27,46 +28,60 @@ async def list_challenges(
     )
 
 
-@router.post("/challenges", status_code=HTTPStatus.CREATED)
+@router.post(
+    "/challenges",
+    status_code=HTTPStatus.CREATED,
+    responses={200: {"model": ChallengeResponse, "description": "Repeated clientRequestId"}},
+)
 async def create_challenge(
-    creation: ChallengeCreation,
+    body: ChallengeCreation,
     member: ActiveMember,
     session: DatabaseSession,
     current_time: CurrentTime,
+    response: Response,
 ) -> ChallengeResponse:
-    challenge = await service.create_challenge(
-        session, user_id=member.id, creation=creation, current_time=current_time
+    challenge_id = await find_created_row_id(
+        session, Challenge, user_id=member.id, client_request_id=body.client_request_id
     )
-    return await service.get_challenge_response(session, challenge=challenge)
+    if challenge_id:
+        response.status_code = HTTPStatus.OK
+    else:
+        challenge_id = await service.create_challenge(
+            session, user_id=member.id, fields=body, current_time=current_time
+        )
+    return await service.get_challenge_response(
+        session, user_id=member.id, challenge_id=challenge_id
+    )
 
 
 @router.get("/challenges/{challenge_id}")
 async def get_challenge(
     challenge_id: UUID, member: Member, session: DatabaseSession
 ) -> ChallengeResponse:
-    challenge = await service.get_own_challenge(
+    return await service.get_challenge_response(
         session, user_id=member.id, challenge_id=challenge_id
     )
-    return await service.get_challenge_response(session, challenge=challenge)
 
 
 @router.patch("/challenges/{challenge_id}")
 async def update_challenge(
     challenge_id: UUID,
-    update: ChallengeUpdate,
+    body: ChallengeUpdate,
     member: ActiveMember,
     session: DatabaseSession,
     current_time: CurrentTime,
 ) -> ChallengeResponse:
     """Edit a challenge, or pause, resume, archive or restore it through `status`."""
-    challenge = await service.update_challenge(
+    await service.update_challenge(
         session,
         user_id=member.id,
         challenge_id=challenge_id,
-        update=update,
+        changes=body,
         current_time=current_time,
     )
-    return await service.get_challenge_response(session, challenge=challenge)
+    return await service.get_challenge_response(
+        session, user_id=member.id, challenge_id=challenge_id
+    )
 
 
 @router.delete("/challenges/{challenge_id}", status_code=HTTPStatus.NO_CONTENT)

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import MISSING, Field
 
+from sketchtally.core.client_ids import ClientId
 from sketchtally.core.schemas import Schema
 from sketchtally.core.text import UserText
 from sketchtally.models.challenge import MAX_TARGET, NAME_MAX_LENGTH, ChallengeStatus, ChallengeType
@@ -19,6 +20,7 @@ class ChallengeCreation(Schema):
     start_date: date | None = None
     end_date: date | None = None
     status: ChallengeStatus = ChallengeStatus.ACTIVE
+    client_request_id: ClientId | None = None
 
 
 class ChallengeUpdate(Schema):

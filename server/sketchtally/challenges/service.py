@@ -17,12 +17,17 @@ from sketchtally.core.pagination import KeysetQuery, Page
 from sketchtally.models.challenge import Challenge, ChallengeStatus
 from sketchtally.users.service import lock_user
 
-_CHALLENGE_LIST = KeysetQuery(
-    select_challenges().where(
-        Challenge.user_id == bindparam("user_id"), Challenge.status.in_(bindparam("statuses"))
-    ),
+_SELECT_OWN_CHALLENGES = select_challenges().where(Challenge.user_id == bindparam("user_id"))
+_SELECT_OWN_CHALLENGE = _SELECT_OWN_CHALLENGES.where(Challenge.id == bindparam("challenge_id"))
+_CHALLENGES_QUERY = KeysetQuery(
+    _SELECT_OWN_CHALLENGES.where(Challenge.status.in_(bindparam("statuses"))),
     sort_columns=[Challenge.created_at, Challenge.id],
 )
+
+
+class ChallengeNotFoundError(NotFoundError):
+    def __init__(self, challenge_id: UUID) -> None:
+        super().__init__(f"Challenge {challenge_id} does not exist or belongs to another member")
 
 
 async def get_own_challenge(
@@ -33,16 +38,19 @@ async def get_own_challenge(
         select(Challenge).where(Challenge.id == challenge_id, Challenge.user_id == user_id)
     )
     if challenge is None:
-        raise NotFoundError(f"Challenge {challenge_id} does not exist")
+        raise ChallengeNotFoundError(challenge_id)
     return challenge
 
 
 async def get_challenge_response(
-    session: AsyncSession, *, challenge: Challenge
+    session: AsyncSession, *, user_id: UUID, challenge_id: UUID
 ) -> ChallengeResponse:
-    """Return `challenge` with its progress and thumbnails."""
-    result = await session.execute(select_challenges().where(Challenge.id == challenge.id))
-    return ChallengeResponse.model_validate(result.one())
+    """Return a challenge of `user_id` with its progress and thumbnails."""
+    parameters = {"user_id": user_id, "challenge_id": challenge_id}
+    row = (await session.execute(_SELECT_OWN_CHALLENGE, parameters)).first()
+    if row is None:
+        raise ChallengeNotFoundError(challenge_id)
+    return ChallengeResponse.model_validate(row)
 
 
 async def list_challenges(
@@ -52,7 +60,7 @@ async def list_challenges(
     statuses: Sequence[ChallengeStatus],
     cursor: str | None,
 ) -> Page[ChallengeResponse]:
-    return await _CHALLENGE_LIST.fetch_page(
+    return await _CHALLENGES_QUERY.fetch_page(
         session,
         cursor=cursor,
         build_item=ChallengeResponse.model_validate,
@@ -61,16 +69,16 @@ async def list_challenges(
 
 
 async def create_challenge(
-    session: AsyncSession, *, user_id: UUID, creation: ChallengeCreation, current_time: datetime
-) -> Challenge:
+    session: AsyncSession, *, user_id: UUID, fields: ChallengeCreation, current_time: datetime
+) -> UUID:
     challenge = Challenge(
-        user_id=user_id, created_at=current_time, **creation.model_dump(by_alias=False)
+        user_id=user_id, created_at=current_time, **fields.model_dump(by_alias=False)
     )
     validate_challenge(challenge)
     await lock_user(session, user_id=user_id)
     session.add(challenge)
     await session.flush()
-    return challenge
+    return challenge.id
 
 
 async def update_challenge(
@@ -78,18 +86,17 @@ async def update_challenge(
     *,
     user_id: UUID,
     challenge_id: UUID,
-    update: ChallengeUpdate,
+    changes: ChallengeUpdate,
     current_time: datetime,
-) -> Challenge:
-    """Apply `update`, and complete the challenge if its progress now reaches its target."""
+) -> None:
+    """Apply `changes`, and complete the challenge if its progress now reaches its target."""
     await lock_user(session, user_id=user_id)
     challenge = await get_own_challenge(session, user_id=user_id, challenge_id=challenge_id)
-    for field_name, value in update.model_dump(by_alias=False).items():
+    for field_name, value in changes.model_dump(by_alias=False).items():
         setattr(challenge, field_name, value)
     validate_challenge(challenge)
     if await refresh_challenge_completion(session, user_id=user_id, current_time=current_time):
         await grant_achievements(session, user_id=user_id, current_time=current_time)
-    return challenge
 
 
 async def delete_challenge(session: AsyncSession, *, user_id: UUID, challenge_id: UUID) -> None:

@@ -1,13 +1,15 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from sketchtally.auth.dependencies import ActiveMember, OptionalViewer
 from sketchtally.comments import queries, service
 from sketchtally.comments.schemas import CommentRequest, CommentResponse
 from sketchtally.core.dependencies import CurrentTime, DatabaseSession
 from sketchtally.core.pagination import Page
+from sketchtally.models.comment import Comment
+from sketchtally.users.repeated_requests import find_created_row_id
 
 router = APIRouter(tags=["comments"])
 
@@ -21,21 +23,33 @@ async def list_comments(
     )
 
 
-@router.post("/drawings/{drawing_id}/comments", status_code=HTTPStatus.CREATED)
+@router.post(
+    "/drawings/{drawing_id}/comments",
+    status_code=HTTPStatus.CREATED,
+    responses={200: {"model": CommentResponse, "description": "Repeated clientRequestId"}},
+)
 async def create_comment(
     drawing_id: UUID,
     comment: CommentRequest,
     member: ActiveMember,
     session: DatabaseSession,
     current_time: CurrentTime,
+    response: Response,
 ) -> CommentResponse:
-    return await service.create_comment(
-        session,
-        drawing_id=drawing_id,
-        user_id=member.id,
-        body=comment.body,
-        current_time=current_time,
+    comment_id = await find_created_row_id(
+        session, Comment, user_id=member.id, client_request_id=comment.client_request_id
     )
+    if comment_id:
+        response.status_code = HTTPStatus.OK
+    else:
+        comment_id = await service.create_comment(
+            session,
+            drawing_id=drawing_id,
+            user_id=member.id,
+            fields=comment,
+            current_time=current_time,
+        )
+    return await queries.get_visible_comment(session, comment_id=comment_id, viewer_id=member.id)
 
 
 @router.delete("/comments/{comment_id}", status_code=HTTPStatus.NO_CONTENT)

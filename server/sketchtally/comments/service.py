@@ -8,7 +8,7 @@ from sketchtally.blocks.comment_counts import recount_comments
 from sketchtally.blocks.interactions import lock_drawing_for_interaction
 from sketchtally.comments.locking import lock_comment
 from sketchtally.comments.queries import get_visible_comment
-from sketchtally.comments.schemas import CommentResponse
+from sketchtally.comments.schemas import CommentRequest
 from sketchtally.core.errors import ErrorCode, ForbiddenError
 from sketchtally.live_updates.events import CommentsChangedEvent
 from sketchtally.live_updates.service import publish_event
@@ -19,8 +19,14 @@ from sketchtally.notices.service import create_notice
 
 
 async def create_comment(
-    session: AsyncSession, *, drawing_id: UUID, user_id: UUID, body: str, current_time: datetime
-) -> CommentResponse:
+    session: AsyncSession,
+    *,
+    drawing_id: UUID,
+    user_id: UUID,
+    fields: CommentRequest,
+    current_time: datetime,
+) -> UUID:
+    """Store a comment, notify the drawing's artist, and return the comment's id."""
     drawing = await lock_drawing_for_interaction(session, drawing_id=drawing_id, user_id=user_id)
     # Strictly increasing times keep the list in commit order, so that a cursor skips no comment.
     earliest_free_time = (
@@ -31,7 +37,8 @@ async def create_comment(
     comment = Comment(
         drawing_id=drawing_id,
         user_id=user_id,
-        body=body,
+        client_request_id=fields.client_request_id,
+        body=fields.body,
         created_at=func.greatest(current_time, earliest_free_time),
     )
     session.add(comment)
@@ -51,7 +58,7 @@ async def create_comment(
             comment_id=comment.id,
             current_time=current_time,
         )
-    return await get_visible_comment(session, comment_id=comment.id, viewer_id=user_id)
+    return comment.id
 
 
 async def delete_comment(session: AsyncSession, *, comment_id: UUID, user_id: UUID) -> None:

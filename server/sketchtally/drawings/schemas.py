@@ -6,23 +6,19 @@ from pydantic import Field
 
 from sketchtally.achievements.schemas import AchievementResponse
 from sketchtally.challenges.schemas import CompletedChallenge
+from sketchtally.core.client_ids import ClientId
 from sketchtally.core.dates import Month
 from sketchtally.core.schemas import Schema
 from sketchtally.core.text import UserText
 from sketchtally.media.schemas import ImageForm
 from sketchtally.models.base import ContentStatus
-from sketchtally.models.drawing import (
-    CAPTION_MAX_LENGTH,
-    CLIENT_UPLOAD_ID_MAX_LENGTH,
-    TITLE_MAX_LENGTH,
-)
+from sketchtally.models.drawing import CAPTION_MAX_LENGTH, TITLE_MAX_LENGTH
 from sketchtally.users.schemas import MemberSummary
 
 MAX_CHALLENGE_ID_COUNT = 200
 
 Title = Annotated[str, UserText(max_length=TITLE_MAX_LENGTH)]
 Caption = Annotated[str, UserText(max_length=CAPTION_MAX_LENGTH)]
-ClientUploadId = Annotated[str, UserText(min_length=1, max_length=CLIENT_UPLOAD_ID_MAX_LENGTH)]
 
 
 class DrawingForm(ImageForm):
@@ -31,7 +27,7 @@ class DrawingForm(ImageForm):
     local_date: date
     theme_ticked: bool = False
     challenge_ids: list[UUID] = Field(default=[], max_length=MAX_CHALLENGE_ID_COUNT)
-    client_upload_id: ClientUploadId | None = None
+    client_upload_id: ClientId | None = None
 
 
 class DrawingUpdate(Schema):

@@ -5,8 +5,10 @@ from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, DateTime, Enum, ForeignKey, MetaData, Text
+from sqlalchemy import CheckConstraint, DateTime, Enum, ForeignKey, MetaData, String, Text
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
+
+from sketchtally.core.client_ids import CLIENT_ID_MAX_LENGTH
 
 _NAMING_CONVENTION = {
     "pk": "pk_%(table_name)s",
@@ -41,6 +43,7 @@ class ContentStatus(StrEnum):
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 UserReference = Annotated[UUID, mapped_column(ForeignKey("users.id"))]
 DrawingReference = Annotated[UUID, mapped_column(ForeignKey("drawings.id", ondelete="CASCADE"))]
+ClientIdColumn = Annotated[str, mapped_column(String(CLIENT_ID_MAX_LENGTH))]
 
 
 def build_month_check(column_name: str) -> CheckConstraint:

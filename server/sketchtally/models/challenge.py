@@ -2,10 +2,16 @@ from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, String
+from sqlalchemy import CheckConstraint, ForeignKey, Index, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sketchtally.models.base import Base, DrawingReference, UserReference, UuidPrimaryKey
+from sketchtally.models.base import (
+    Base,
+    ClientIdColumn,
+    DrawingReference,
+    UserReference,
+    UuidPrimaryKey,
+)
 
 NAME_MAX_LENGTH = 40
 MAX_TARGET = 1000
@@ -26,6 +32,7 @@ class ChallengeStatus(StrEnum):
 class Challenge(Base):
     __tablename__ = "challenges"
     __table_args__ = (
+        UniqueConstraint("user_id", "client_request_id"),
         CheckConstraint("name <> ''", name="name_not_empty"),
         CheckConstraint(f"target BETWEEN 1 AND {MAX_TARGET}", name="target_range"),
         CheckConstraint("end_date >= start_date", name="date_order"),
@@ -34,6 +41,7 @@ class Challenge(Base):
 
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[UserReference]
+    client_request_id: Mapped[ClientIdColumn | None]
     name: Mapped[str] = mapped_column(String(NAME_MAX_LENGTH))
     type: Mapped[ChallengeType]
     target: Mapped[int]

@@ -5,6 +5,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from sketchtally.models.base import (
     Base,
+    ClientIdColumn,
     ContentStatus,
     UserReference,
     UuidPrimaryKey,
@@ -13,7 +14,6 @@ from sketchtally.models.base import (
 
 TITLE_MAX_LENGTH = 60
 CAPTION_MAX_LENGTH = 500
-CLIENT_UPLOAD_ID_MAX_LENGTH = 64
 
 _IS_VISIBLE = text("status = 'visible'")
 _IS_VISIBLE_THEME_POST = text("status = 'visible' AND theme_month IS NOT NULL")
@@ -52,7 +52,7 @@ class Drawing(Base):
 
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[UserReference]
-    client_upload_id: Mapped[str | None] = mapped_column(String(CLIENT_UPLOAD_ID_MAX_LENGTH))
+    client_upload_id: Mapped[ClientIdColumn | None]
     image_key: Mapped[str]
     thumbnail_key: Mapped[str]
     width: Mapped[int]

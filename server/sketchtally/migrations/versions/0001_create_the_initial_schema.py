@@ -123,6 +123,7 @@ def upgrade() -> None:
         "challenges",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("client_request_id", sa.String(length=64), nullable=True),
         sa.Column("name", sa.String(length=40), nullable=False),
         sa.Column(
             "type",
@@ -153,6 +154,9 @@ def upgrade() -> None:
         sa.CheckConstraint("target BETWEEN 1 AND 1000", name=op.f("ck_challenges_target_range")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_challenges_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_challenges")),
+        sa.UniqueConstraint(
+            "user_id", "client_request_id", name=op.f("uq_challenges_user_id_client_request_id")
+        ),
     )
     op.create_index(
         op.f("ix_challenges_user_id_created_at_id"),
@@ -299,6 +303,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("drawing_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("client_request_id", sa.String(length=64), nullable=True),
         sa.Column("body", sa.String(length=500), nullable=False),
         sa.Column(
             "status",
@@ -313,6 +318,9 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_comments_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+        sa.UniqueConstraint(
+            "user_id", "client_request_id", name=op.f("uq_comments_user_id_client_request_id")
+        ),
     )
     op.create_index(
         op.f("ix_comments_drawing_id_created_at_id"),
@@ -320,7 +328,6 @@ def upgrade() -> None:
         ["drawing_id", "created_at", "id"],
         unique=False,
     )
-    op.create_index(op.f("ix_comments_user_id"), "comments", ["user_id"], unique=False)
     op.create_table(
         "likes",
         sa.Column("drawing_id", sa.Uuid(), nullable=False),
@@ -618,7 +625,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_likes_user_id"), table_name="likes")
     op.drop_index(op.f("ix_likes_drawing_id_created_at"), table_name="likes")
     op.drop_table("likes")
-    op.drop_index(op.f("ix_comments_user_id"), table_name="comments")
     op.drop_index(op.f("ix_comments_drawing_id_created_at_id"), table_name="comments")
     op.drop_table("comments")
     op.drop_index(op.f("ix_challenge_drawings_drawing_id"), table_name="challenge_drawings")

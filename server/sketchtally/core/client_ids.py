@@ -1,0 +1,9 @@
+"""Ids that a client generates, so that it can repeat a creation whose response was lost."""
+
+from typing import Annotated
+
+from sketchtally.core.text import UserText
+
+CLIENT_ID_MAX_LENGTH = 64
+
+ClientId = Annotated[str, UserText(min_length=1, max_length=CLIENT_ID_MAX_LENGTH)]
