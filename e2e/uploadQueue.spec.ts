@@ -61,7 +61,7 @@ test.describe('a drawing posted offline on Thursday', () => {
   }) => {
     await app.setClock('2027-01-25T09:00:00Z');
     await app.setOffline(false);
-    await expect(app.getText('Thursday 21 January has closed')).toBeVisible();
+    await expect(app.getText('21 January has closed')).toBeVisible();
 
     await app.pressButton('Edit');
     await app.pressButton('Post');

@@ -29,8 +29,16 @@ test('post drawing', async ({api, app, page}) => {
   await app.getField('Caption').fill('Fineliner and a very wet brush.');
   await captureScreen(page, 'post-filled');
 
-  await page.route(`${api.url}/drawings`, () => {});
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Network.enable');
+  await devTools.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: 3000,
+  });
   await app.pressButton('Post');
+  await app.getText(/^[1-9]\d?%$/).waitFor();
   await captureScreen(page, 'post-uploading');
 
   await app.pressButton('Close');

@@ -26,7 +26,7 @@ function describeRefusal(reason: RefusalReason, localDate: string): UploadText {
       };
     case 'local_date_expired':
       return {
-        title: `${formatDate(localDate, 'weekdayDayMonth')} has closed`,
+        title: `${formatDate(localDate, 'dayMonth')} has closed`,
         message: 'Your drawing is safe. You can post it for today.',
       };
     case 'image_missing':

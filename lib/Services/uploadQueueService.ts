@@ -48,7 +48,8 @@ export async function createUploadQueueService(
   function announceOutcome(outcome: UploadOutcome): void {
     const message = describeOutcome(outcome);
     if (message) {
-      dialogs.showToast(message);
+      const isError = outcome.status !== 'posted';
+      dialogs.store.setState({toast: {message, isError}});
     }
   }
 

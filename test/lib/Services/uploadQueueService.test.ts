@@ -173,6 +173,14 @@ describe('a refused upload', () => {
     },
   );
 
+  test('in the background is announced as an error', async () => {
+    server.respond.mockReturnValue(buildRefusal(409, 'already_posted_today'));
+    await setConnected(false);
+    await queueDraft(services);
+    await setConnected(true);
+    expect(services.dialogs.store.getState().toast.isError).toBe(true);
+  });
+
   test('does not block a later one', async () => {
     server.respond.mockReturnValueOnce(buildRefusal(422, 'local_date_expired'));
     await setConnected(false);
