@@ -24,7 +24,8 @@ export class ApiDriver {
 
   /** Runs the `sketchtally` command against this server's database. */
   runCommand(...args: string[]) {
-    execFileSync('server/.venv/bin/sketchtally', args, {
+    execFileSync('.venv/bin/sketchtally', args, {
+      cwd: 'server',
       env: {...process.env, DATABASE_URL: this.databaseUrl},
     });
   }
