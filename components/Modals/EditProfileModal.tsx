@@ -56,7 +56,12 @@ export default function EditProfileModal({
       footer={
         <>
           <InlineError message={error && getErrorMessage(error)} />
-          <Button label="Save" isLoading={isPending} onPress={saveProfile} />
+          <Button
+            label="Save"
+            isLoading={isPending}
+            isDisabled={selection.isSelecting}
+            onPress={saveProfile}
+          />
         </>
       }>
       <ScreenScrollView>

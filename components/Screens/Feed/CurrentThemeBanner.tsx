@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {UseQueryResult} from '@tanstack/react-query';
-import {getDayOfMonth, getMonth} from '../../../lib/Helpers/dateHelper';
+import {getMonth} from '../../../lib/Helpers/dateHelper';
+import {getDailyIdea} from '../../../lib/Helpers/todayTextHelper';
 import type {ThemeResponse} from '../../../types/ApiSchema';
 import Skeleton from '../../Controls/Skeleton';
 import ThemeBanner, {THEME_BANNER_MIN_HEIGHT} from '../../Controls/ThemeBanner';
@@ -22,7 +23,7 @@ export default function CurrentThemeBanner({themeQuery, localDate}: Props) {
     <ThemeBanner
       month={getMonth(localDate)}
       theme={theme}
-      idea={theme?.dailyIdeas[getDayOfMonth(localDate) - 1]}
+      idea={getDailyIdea(theme, localDate)}
       onPress={() => navigation.navigate('PastThemes')}
     />
   );
