@@ -1,15 +1,10 @@
-import type {Page} from '@playwright/test';
 import {AppDriver} from './support/AppDriver';
 import {expect, test} from './support/communityFixtures';
-import {launchAtDrawing, sendComment} from './support/communitySteps';
-
-/** Call it before launching the app. It resolves once the server has accepted the socket. */
-async function waitForLiveSocket(page: Page) {
-  const socket = await page.waitForEvent('websocket', candidate =>
-    candidate.url().endsWith('/live'),
-  );
-  await socket.waitForEvent('framereceived');
-}
+import {
+  launchAtDrawing,
+  sendComment,
+  waitForLiveSocket,
+} from './support/communitySteps';
 
 test('a comment made in one browser appears in a second', async ({
   api,

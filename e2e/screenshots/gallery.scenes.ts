@@ -1,14 +1,53 @@
 import {MEMBER_EMAIL} from '../support/ApiDriver';
 import {captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
+import {
+  launchAtBlockedMembers,
+  launchAtGallery,
+  launchAtOwnGallery,
+} from '../support/gallerySteps';
+import {selectImage} from '../support/postingSteps';
+
+const LONGEST_BIO = 'Ink and watercolour before work, mostly. '
+  .repeat(4)
+  .slice(0, 160);
 
 test('own gallery', async ({api, app, page}) => {
-  await app.launchApp({account: await api.signIn(MEMBER_EMAIL)});
-  await app.openTab('Gallery');
+  await launchAtOwnGallery(app, await api.signIn(MEMBER_EMAIL));
   await captureScreen(page, 'gallery');
 
+  await app.pressButton('Edit profile');
+  await captureScreen(page, 'edit-profile');
+
+  await app.pressButton('Change photo');
+  await selectImage(app);
+  await app.getField('Bio').fill(LONGEST_BIO);
+  await app.setOffline(true);
+  await app.pressButton('Save');
+  await captureScreen(page, 'edit-profile-offline');
+});
+
+test('achievements', async ({api, app, page}) => {
+  await launchAtOwnGallery(app, await api.signIn('petal@example.com'));
   await app.pressButton('See all');
   await captureScreen(page, 'achievements');
+});
+
+test('blocked members', async ({api, app, page}) => {
+  const account = await api.signIn(MEMBER_EMAIL);
+  const {profile} = await api.createMember('W'.repeat(20));
+  const handles = [profile.handle, 'gesso'];
+  for (const handle of handles) {
+    await api.sendRequest('PUT', `/users/${handle}/block`, {account});
+  }
+  await launchAtBlockedMembers(app, account);
+  await captureScreen(page, 'blocked-members');
+
+  for (const handle of handles) {
+    await app.pressButton(`Unblock ${handle}`);
+    await app.getText(handle).waitFor({state: 'hidden'});
+  }
+  await captureScreen(page, 'blocked-members-empty');
 });
 
 test("a new member's gallery with the longest texts", async ({
@@ -19,12 +58,9 @@ test("a new member's gallery with the longest texts", async ({
   const account = await api.createMember('W'.repeat(20));
   await api.sendRequest('PATCH', '/me', {
     account,
-    body: {
-      bio: 'Ink and watercolour before work, mostly. '.repeat(4).slice(0, 160),
-    },
+    body: {bio: LONGEST_BIO},
   });
-  await app.launchApp({account});
-  await app.openTab('Gallery');
+  await launchAtOwnGallery(app, account);
   await captureScreen(page, 'gallery-empty');
 
   await app.pressButton('See all');
@@ -33,20 +69,16 @@ test("a new member's gallery with the longest texts", async ({
 
 test('gallery without a response', async ({api, app, page}) => {
   await page.route(`${api.url}/users/**`, () => undefined);
-  await app.launchApp({account: await api.signIn(MEMBER_EMAIL)});
-  await app.openTab('Gallery');
+  await launchAtOwnGallery(app, await api.signIn(MEMBER_EMAIL));
   await captureScreen(page, 'gallery-loading');
 
   await app.setOffline(true);
-  await app.launchApp({link: 'sketchtally://u/gesso'});
+  await launchAtGallery(app, 'gesso');
   await captureScreen(page, 'gallery-offline');
 });
 
 test("another member's gallery", async ({api, app, page}) => {
-  await app.launchApp({
-    account: await api.signIn(MEMBER_EMAIL),
-    link: 'sketchtally://u/petal_pusher',
-  });
+  await launchAtGallery(app, 'petal_pusher', await api.signIn(MEMBER_EMAIL));
   await captureScreen(page, 'gallery-other-member');
 
   await app.pressButton('More');
@@ -58,7 +90,7 @@ test("another member's gallery", async ({api, app, page}) => {
 });
 
 test('galleries for a visitor', async ({app, page}) => {
-  await app.launchApp({link: 'sketchtally://u/nobody'});
+  await launchAtGallery(app, 'nobody');
   await captureScreen(page, 'gallery-not-found');
 
   await app.pressButton('Browse the feed');

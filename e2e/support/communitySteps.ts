@@ -1,3 +1,4 @@
+import type {Page} from '@playwright/test';
 import {type Account, ADMIN_EMAIL, type ApiDriver} from './ApiDriver';
 import type {AppDriver} from './AppDriver';
 
@@ -40,4 +41,12 @@ export async function removeContent(
     account: await api.signIn(ADMIN_EMAIL),
     body: {status: 'actioned'},
   });
+}
+
+/** Call it before launching the app. It resolves once the server has accepted the socket. */
+export async function waitForLiveSocket(page: Page) {
+  const socket = await page.waitForEvent('websocket', candidate =>
+    candidate.url().endsWith('/live'),
+  );
+  await socket.waitForEvent('framereceived');
 }

@@ -1,0 +1,84 @@
+import {MEMBER_EMAIL} from './support/ApiDriver';
+import {
+  getCard,
+  getCards,
+  readPersistedCache,
+  scrollToEnd,
+} from './support/feedSteps';
+import {expect, test} from './support/fixtures';
+
+const DRAWING_COUNT = 1000;
+const PAGE_SIZE = 20;
+
+test.describe('after a visit to the feed', () => {
+  test.beforeEach(async ({api, app}) => {
+    const account = await api.signIn(MEMBER_EMAIL);
+    await api.postDrawing(account, {title: 'Toadstools'});
+    await app.launchApp({account});
+    await expect.poll(() => readPersistedCache(app)).toContain('Toadstools');
+    await expect.poll(() => readPersistedCache(app)).toContain('currentStreak');
+  });
+
+  test('a warm start shows Feed and Today before any response', async ({
+    api,
+    app,
+    page,
+  }) => {
+    await page.route(new RegExp(`^${api.url}/(?!dev/)`), () => undefined);
+
+    await page.reload({waitUntil: 'commit'});
+
+    await expect(getCard(app, 'Toadstools')).toBeVisible();
+    await expect(app.getText('Things that grow')).toBeVisible();
+    await app.openTab('Today');
+    await expect(app.getText('15 of 15')).toBeVisible();
+  });
+
+  test('an offline start shows the saved feed under the banner', async ({
+    app,
+  }) => {
+    await app.setOffline(true);
+
+    await app.launchApp();
+
+    await expect(app.getText(/^Offline/)).toBeVisible();
+    await expect(getCard(app, 'Toadstools')).toBeVisible();
+  });
+});
+
+test('scrolling 1,000 drawings keeps mounted cards and the persisted cache bounded', async ({
+  api,
+  app,
+  page,
+}) => {
+  test.slow();
+  const [template] = (await api.sendRequest('GET', '/feed')).items;
+  await page.route(`${api.url}/feed*`, route => {
+    const offset = Number(
+      new URL(route.request().url()).searchParams.get('cursor'),
+    );
+    const items = Array.from({length: PAGE_SIZE}, (_, index) => ({
+      ...template,
+      id: crypto.randomUUID(),
+      title: `Drawing ${offset + index + 1}`,
+    }));
+    const nextOffset = offset + PAGE_SIZE;
+    const nextCursor = nextOffset < DRAWING_COUNT ? String(nextOffset) : null;
+    return route.fulfill({json: {items, nextCursor}});
+  });
+  await app.launchApp();
+
+  const mountedCardCounts = [];
+  while (await getCard(app, `Drawing ${DRAWING_COUNT}`).isHidden()) {
+    await scrollToEnd(app);
+    mountedCardCounts.push(await getCards(app).count());
+  }
+  // A later query in the persisted cache shows that it was written after the last page.
+  await app.selectToggle('All');
+  await expect.poll(() => readPersistedCache(app)).toContain('"feed","all"');
+
+  const {queries} = JSON.parse(await readPersistedCache(app)).clientState;
+  const monthFeed = queries.find(({queryKey}) => queryKey.includes('month'));
+  expect(monthFeed.state.data.pages).toHaveLength(3);
+  expect(Math.max(...mountedCardCounts)).toBeLessThanOrEqual(24);
+});
