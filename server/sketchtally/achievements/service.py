@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.achievements.catalog import ACHIEVEMENTS, AchievementDefinition, AchievementMetric
 from sketchtally.achievements.schemas import AchievementResponse
+from sketchtally.core.database import fetch_rows
 from sketchtally.models.challenge import Challenge
 from sketchtally.models.drawing import DRAWING_IS_VISIBLE, Drawing
 from sketchtally.models.streak_state import StreakState
@@ -68,7 +69,7 @@ async def grant_achievements(
 
 async def list_achievements(session: AsyncSession, *, user_id: UUID) -> list[AchievementResponse]:
     """Return every achievement. `earned_at` is None for one that the member has not earned."""
-    rows = await session.execute(_SELECT_EARNED_TIMES, {"user_id": user_id})
+    rows = await fetch_rows(session, _SELECT_EARNED_TIMES, {"user_id": user_id})
     earned_times = {row.code: row.earned_at for row in rows}
     return [
         _build_response(achievement, earned_at=earned_times.get(achievement.code))

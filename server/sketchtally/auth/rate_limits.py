@@ -5,13 +5,31 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from pydantic import SecretStr
-from sqlalchemy import case, update
+from sqlalchemy import Integer, bindparam, case, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.auth.hashing import compute_keyed_hash
+from sketchtally.core.database import fetch_rows
 from sketchtally.core.errors import RateLimitError
 from sketchtally.models.rate_limit_counter import RateLimitCounter
+
+_WINDOW_END = bindparam("window_end", type_=RateLimitCounter.expires_at.type)
+_IS_EXPIRED = RateLimitCounter.expires_at <= bindparam("current_time")
+_NEXT_COUNT = RateLimitCounter.event_count + 1
+_RESTARTS_WINDOW = _IS_EXPIRED | (bindparam("lockout_count", type_=Integer) == _NEXT_COUNT)
+_INCREMENT_COUNTER = (
+    insert(RateLimitCounter)
+    .values(key_hash=bindparam("key_hash"), event_count=1, expires_at=_WINDOW_END)
+    .on_conflict_do_update(
+        index_elements=[RateLimitCounter.key_hash],
+        set_={
+            "event_count": case((_IS_EXPIRED, 1), else_=_NEXT_COUNT),
+            "expires_at": case((_RESTARTS_WINDOW, _WINDOW_END), else_=RateLimitCounter.expires_at),
+        },
+    )
+    .returning(RateLimitCounter.event_count, RateLimitCounter.expires_at)
+)
 
 
 @dataclass(frozen=True)
@@ -38,7 +56,13 @@ async def consume_rate_limits(
     """
     refusals = []
     for limit in limits:
-        event_count, expires_at = await _increment_counter(session, limit, secret_key, current_time)
+        parameters = {
+            "key_hash": limit.compute_key_hash(secret_key),
+            "current_time": current_time,
+            "window_end": current_time + limit.window,
+            "lockout_count": limit.max_count if limit.is_lockout else None,
+        }
+        [(event_count, expires_at)] = await fetch_rows(session, _INCREMENT_COUNTER, parameters)
         if event_count > limit.max_count:
             refusals.append((math.ceil((expires_at - current_time).total_seconds()), limit.name))
     if refusals:
@@ -60,33 +84,3 @@ async def refund_rate_limits(
             .where(RateLimitCounter.key_hash == limit.compute_key_hash(secret_key))
             .values(event_count=RateLimitCounter.event_count - 1)
         )
-
-
-async def _increment_counter(
-    session: AsyncSession, limit: RateLimit, secret_key: SecretStr, current_time: datetime
-) -> tuple[int, datetime]:
-    window_end = current_time + limit.window
-    is_expired = RateLimitCounter.expires_at <= current_time
-    next_count = RateLimitCounter.event_count + 1
-    restarts_window = (
-        is_expired | (next_count == limit.max_count) if limit.is_lockout else is_expired
-    )
-    result = await session.execute(
-        insert(RateLimitCounter)
-        .values(
-            key_hash=limit.compute_key_hash(secret_key),
-            event_count=1,
-            expires_at=window_end,
-        )
-        .on_conflict_do_update(
-            index_elements=[RateLimitCounter.key_hash],
-            set_={
-                "event_count": case((is_expired, 1), else_=next_count),
-                "expires_at": case(
-                    (restarts_window, window_end), else_=RateLimitCounter.expires_at
-                ),
-            },
-        )
-        .returning(RateLimitCounter.event_count, RateLimitCounter.expires_at)
-    )
-    return result.one()

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import StrEnum, auto
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID
 
 import jwt
@@ -45,6 +45,18 @@ def decode_token(
     token: str, *, token_type: TokenType, secret_key: SecretStr, current_time: datetime
 ) -> TokenClaims:
     """Return the claims of a valid, unexpired token, or raise `UnauthorizedError`."""
+    claims, expiry_timestamp = _verify_token(token, token_type, secret_key)
+    if expiry_timestamp <= current_time.timestamp():
+        raise UnauthorizedError(f"The {token_type} token has expired")
+    return claims
+
+
+# A device repeats one token for 15 minutes. Its expiry and its session are checked every time.
+@lru_cache(maxsize=4096)
+def _verify_token(
+    token: str, token_type: TokenType, secret_key: SecretStr
+) -> tuple[TokenClaims, int]:
+    """Check the signature and type of `token`, and return its claims and expiry timestamp."""
     try:
         payload = jwt.decode(
             token,
@@ -56,9 +68,7 @@ def decode_token(
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError(f"The {token_type} token is invalid") from error
-    if payload["exp"] <= current_time.timestamp():
-        raise UnauthorizedError(f"The {token_type} token has expired")
-    return TokenClaims(auth_session_id=UUID(payload["sid"]), generation=payload["gen"])
+    return TokenClaims(UUID(payload["sid"]), generation=payload["gen"]), payload["exp"]
 
 
 @cache

@@ -9,6 +9,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.auth.tokens import TokenType, decode_token
+from sketchtally.core.database import fetch_first_row
 from sketchtally.core.errors import UnauthorizedError
 from sketchtally.models.auth_session import AuthSession
 from sketchtally.models.user import Role, User
@@ -50,8 +51,9 @@ async def authenticate_access_token(
     claims = decode_token(
         access_token, token_type=TokenType.ACCESS, secret_key=secret_key, current_time=current_time
     )
-    result = await session.execute(_SELECT_VIEWER, {"auth_session_id": claims.auth_session_id})
-    row = result.first()
+    row = await fetch_first_row(
+        session, _SELECT_VIEWER, {"auth_session_id": claims.auth_session_id}
+    )
     if row is None:
         raise UnauthorizedError("The access token's session has ended")
     return Viewer(*row)

@@ -2,13 +2,19 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.blocks.conditions import build_block_condition
 from sketchtally.core.errors import ErrorCode, ForbiddenError, NotFoundError
 from sketchtally.models.drawing import DRAWING_IS_VISIBLE, Drawing
 from sketchtally.users.service import lock_user
+
+_LOCK_DRAWING = (
+    select(Drawing, build_block_condition(Drawing.user_id, bindparam("user_id")))
+    .where(Drawing.id == bindparam("drawing_id"), DRAWING_IS_VISIBLE)
+    .with_for_update(key_share=True)
+)
 
 
 async def lock_drawing_for_interaction(
@@ -19,11 +25,7 @@ async def lock_drawing_for_interaction(
     The lock on the member orders the write before or after a block or the account's deletion.
     """
     await lock_user(session, user_id=user_id)
-    result = await session.execute(
-        select(Drawing, build_block_condition(Drawing.user_id, user_id))
-        .where(Drawing.id == drawing_id, DRAWING_IS_VISIBLE)
-        .with_for_update(key_share=True)
-    )
+    result = await session.execute(_LOCK_DRAWING, {"drawing_id": drawing_id, "user_id": user_id})
     row = result.first()
     if row is None:
         raise NotFoundError(f"Drawing {drawing_id} does not exist or is hidden")

@@ -2,11 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, exists, or_, select
+from sqlalchemy import and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.blocks.conditions import COMMENT_IS_PUBLIC, build_block_condition
 from sketchtally.comments.schemas import CommentResponse
+from sketchtally.core.database import fetch_first_row
 from sketchtally.core.errors import NotFoundError
 from sketchtally.core.media_urls import build_media_url
 from sketchtally.core.pagination import AnyRow, KeysetQuery, Page
@@ -22,8 +23,8 @@ _COMMENT_IS_VISIBLE_TO_VIEWER = or_(
     and_(COMMENT_IS_PUBLIC, ~build_block_condition(Comment.user_id, VIEWER_ID)),
 )
 
-_SELECT_DRAWING_IS_VISIBLE = select(
-    exists().where(Drawing.id == bindparam("drawing_id"), DRAWING_IS_VISIBLE_TO_VIEWER)
+_SELECT_VISIBLE_DRAWING = select(Drawing.id).where(
+    Drawing.id == bindparam("drawing_id"), DRAWING_IS_VISIBLE_TO_VIEWER
 )
 _SELECT_COMMENTS = (
     select(
@@ -37,11 +38,9 @@ _SELECT_COMMENTS = (
     )
     .join(Drawing, Drawing.id == Comment.drawing_id)
     .join(User, User.id == Comment.user_id)
-    .where(_COMMENT_IS_VISIBLE_TO_VIEWER)
+    .where(_COMMENT_IS_VISIBLE_TO_VIEWER, DRAWING_IS_VISIBLE_TO_VIEWER)
 )
-_SELECT_COMMENT = _SELECT_COMMENTS.where(
-    Comment.id == bindparam("comment_id"), DRAWING_IS_VISIBLE_TO_VIEWER
-)
+_SELECT_COMMENT = _SELECT_COMMENTS.where(Comment.id == bindparam("comment_id"))
 _COMMENTS_QUERY = KeysetQuery(
     _SELECT_COMMENTS.where(Comment.drawing_id == bindparam("drawing_id")),
     sort_columns=[Comment.created_at, Comment.id],
@@ -54,11 +53,12 @@ async def list_comments(
 ) -> Page[CommentResponse]:
     """Return a drawing's comments, oldest first. `viewer_id` is None for a visitor."""
     parameters = {"drawing_id": drawing_id, "viewer_id": viewer_id}
-    if not await session.scalar(_SELECT_DRAWING_IS_VISIBLE, parameters):
-        raise NotFoundError(f"Drawing {drawing_id} does not exist or is hidden")
-    return await _COMMENTS_QUERY.fetch_page(
+    page = await _COMMENTS_QUERY.fetch_page(
         session, cursor=cursor, build_item=_build_comment_response, parameters=parameters
     )
+    if not page.items and not await fetch_first_row(session, _SELECT_VISIBLE_DRAWING, parameters):
+        raise NotFoundError(f"Drawing {drawing_id} does not exist or is hidden")
+    return page
 
 
 async def get_visible_comment(

@@ -3,6 +3,7 @@
 import calendar
 import re
 from datetime import date, datetime, timedelta
+from functools import cache
 from typing import Annotated
 from zoneinfo import ZoneInfo, available_timezones
 
@@ -13,14 +14,16 @@ TIME_ZONE_NAMES = frozenset(available_timezones() - {"localtime", "Factory"})
 
 _TIME_ZONES_BY_LOWERCASE_NAME = {name.lower(): name for name in TIME_ZONE_NAMES}
 _MONTH_PATTERN = "^[12][0-9]{3}-(0[1-9]|1[0-2])$"
+# ZoneInfo's own cache keeps eight zones, and reads any other from its file again.
+_load_time_zone = cache(ZoneInfo)
 
 
 def get_local_date(instant: datetime, time_zone: str) -> date:
-    return instant.astimezone(ZoneInfo(time_zone)).date()
+    return instant.astimezone(_load_time_zone(time_zone)).date()
 
 
 def get_utc_offset_minutes(instant: datetime, time_zone: str) -> int:
-    offset = instant.astimezone(ZoneInfo(time_zone)).utcoffset() or timedelta()
+    offset = instant.astimezone(_load_time_zone(time_zone)).utcoffset() or timedelta()
     return offset // timedelta(minutes=1)
 
 
@@ -49,7 +52,7 @@ def list_month_weekdays(month: date) -> list[date]:
 
 
 def format_month(month: date) -> str:
-    return f"{month:%Y-%m}"
+    return f"{month.year}-{month.month:02}"
 
 
 def parse_month(value: object) -> date:

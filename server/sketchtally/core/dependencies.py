@@ -7,7 +7,7 @@ from collections.abc import AsyncIterator
 from datetime import datetime
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -32,8 +32,17 @@ async def get_current_time(connection: HTTPConnection) -> datetime:
     return clock.get_current_time()
 
 
-async def open_request_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
-    async with open_transaction(connection.app.state.session_factory) as session:
+async def open_request_session(request: Request) -> AsyncIterator[AsyncSession]:
+    """Yield a transaction, or for a GET an autocommit session, which needs no BEGIN or COMMIT.
+
+    Reads lose nothing by it: at READ COMMITTED each statement has its own snapshot anyway.
+    """
+    state = request.app.state
+    async with (
+        AsyncSession(state.engine)
+        if request.method == "GET"
+        else open_transaction(state.session_factory)
+    ) as session:
         yield session
 
 
@@ -41,4 +50,4 @@ SettingsDependency = Annotated[Settings, Depends(get_settings)]
 MailerDependency = Annotated[Mailer, Depends(get_mailer)]
 CurrentTime = Annotated[datetime, Depends(get_current_time)]
 # The function scope commits before the response is sent, so a failed commit is never a 200.
-DatabaseSession = Annotated[AsyncSession, Depends(open_request_transaction, scope="function")]
+DatabaseSession = Annotated[AsyncSession, Depends(open_request_session, scope="function")]

@@ -9,6 +9,7 @@ from uuid import UUID
 from sqlalchemy import Label, Row, Select, SQLColumnExpression, bindparam, literal_column, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sketchtally.core.database import fetch_rows
 from sketchtally.core.errors import ErrorCode, InvalidInputError
 from sketchtally.core.schemas import Schema
 from sketchtally.core.text import normalize_text
@@ -35,7 +36,7 @@ class Page(Schema, Generic[ItemT]):
 
 
 class KeysetQuery:
-    """A select that is read one page at a time.
+    """A select of columns that is read one page at a time.
 
     `sort_columns` are timestamps, dates, handles or UUIDs that together identify a row. For a hot
     read, create the query at module level and pass its `bindparam` values as `parameters`.
@@ -76,7 +77,7 @@ class KeysetQuery:
         """Return the page after `cursor` with one SQL statement."""
         statement = self._later_page if cursor else self._first_page
         cursor_values = self._decode_cursor(cursor) if cursor else {}
-        rows = (await session.execute(statement, {**(parameters or {}), **cursor_values})).all()
+        rows = await fetch_rows(session, statement, {**(parameters or {}), **cursor_values})
         return Page(
             items=[build_item(row) for row in rows[:PAGE_SIZE]],
             next_cursor=self._encode_cursor(rows[PAGE_SIZE - 1]) if len(rows) > PAGE_SIZE else None,

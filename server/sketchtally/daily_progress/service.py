@@ -6,6 +6,7 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.auth.viewer import Viewer
+from sketchtally.core.database import fetch_rows
 from sketchtally.core.dates import add_months, get_month
 from sketchtally.daily_progress.rules import (
     DayState,
@@ -22,9 +23,10 @@ from sketchtally.daily_progress.schemas import (
     TodayResponse,
 )
 from sketchtally.models.drawing import DRAWING_IS_VISIBLE, Drawing
+from sketchtally.models.theme import Theme
 from sketchtally.models.theme_post import ThemePost
-from sketchtally.streaks.service import get_streak_summary
-from sketchtally.themes.service import get_theme
+from sketchtally.streaks.service import SELECT_STREAK_STATE, summarize_streak_state
+from sketchtally.themes.service import build_theme_response
 
 _ThemePosts = Mapping[date, CalendarDrawing | None]
 
@@ -38,12 +40,17 @@ _SELECT_THEME_POSTS = (
         ThemePost.local_date < bindparam("end_date"),
     )
 )
-_COUNT_DRAWINGS = select(func.count()).where(
-    Drawing.user_id == bindparam("user_id"),
-    Drawing.local_date >= bindparam("start_date"),
-    Drawing.local_date < bindparam("end_date"),
-    DRAWING_IS_VISIBLE,
-)
+_SELECT_MONTH_SUMMARY = SELECT_STREAK_STATE.add_columns(
+    Theme.__table__,
+    select(func.count())
+    .where(
+        Drawing.user_id == bindparam("user_id"),
+        Drawing.local_date >= bindparam("month"),
+        Drawing.local_date < bindparam("end_date"),
+        DRAWING_IS_VISIBLE,
+    )
+    .label("drawing_count"),
+).outerjoin(Theme, Theme.month == bindparam("month"))
 
 
 async def build_today(session: AsyncSession, *, member: Viewer, today: date) -> TodayResponse:
@@ -56,11 +63,12 @@ async def build_today(session: AsyncSession, *, member: Viewer, today: date) -> 
         # After a time zone change, a post can be dated in the next month.
         end_date=add_months(month, 2),
     )
-    drawing_count_result = await session.execute(
-        _COUNT_DRAWINGS,
-        {"user_id": member.id, "start_date": month, "end_date": add_months(month, 1)},
+    [summary] = await fetch_rows(
+        session,
+        _SELECT_MONTH_SUMMARY,
+        {"user_id": member.id, "month": month, "end_date": add_months(month, 1)},
     )
-    streak = await get_streak_summary(session, user_id=member.id, today=today)
+    streak = await summarize_streak_state(session, summary, user_id=member.id, today=today)
     day_states = get_day_states(
         month, post_dates=theme_posts, today=today, joined_on=member.joined_on
     )
@@ -74,13 +82,13 @@ async def build_today(session: AsyncSession, *, member: Viewer, today: date) -> 
         has_posted_today=today in theme_posts,
         posted_weekday_count=weekday_counts.posted,
         elapsed_weekday_count=weekday_counts.elapsed,
-        month_post_count=drawing_count_result.scalar_one(),
+        month_post_count=summary.drawing_count,
         month_weekday_count=weekday_counts.total,
         prize_draw_eligibility=PrizeDrawEligibility(
             status=get_eligibility_status(day_states, is_suspended=member.is_suspended),
             remaining_weekday_count=weekday_counts.total - weekday_counts.elapsed,
         ),
-        theme=await get_theme(session, month=month),
+        theme=build_theme_response(summary) if summary.month else None,
         days=_build_days(day_states, theme_posts),
         recent_post_dates=sorted(day for day in theme_posts if day >= last_week_start),
     )
@@ -108,8 +116,10 @@ async def _get_theme_posts(
     session: AsyncSession, *, user_id: UUID, start_date: date, end_date: date
 ) -> _ThemePosts:
     """Map each posted date to its drawing, or to None when only the credit remains."""
-    rows = await session.execute(
-        _SELECT_THEME_POSTS, {"user_id": user_id, "start_date": start_date, "end_date": end_date}
+    rows = await fetch_rows(
+        session,
+        _SELECT_THEME_POSTS,
+        {"user_id": user_id, "start_date": start_date, "end_date": end_date},
     )
     return {row.local_date: CalendarDrawing.model_validate(row) if row.id else None for row in rows}
 

@@ -6,6 +6,7 @@ from sqlalchemy import Uuid, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.blocks.conditions import build_block_condition
+from sketchtally.core.database import fetch_first_row
 from sketchtally.core.errors import NotFoundError
 from sketchtally.core.media_urls import build_media_url
 from sketchtally.core.pagination import AnyRow, AnySelect
@@ -84,7 +85,7 @@ async def get_visible_drawing(
 ) -> DrawingResponse:
     """Return a drawing, or raise `NotFoundError` when it is absent or hidden from the viewer."""
     parameters = {"drawing_id": drawing_id, "viewer_id": viewer_id}
-    row = (await session.execute(_SELECT_VISIBLE_DRAWING, parameters)).first()
+    row = await fetch_first_row(session, _SELECT_VISIBLE_DRAWING, parameters)
     if row is None:
         raise DrawingNotFoundError(drawing_id)
     return build_drawing_response(row)

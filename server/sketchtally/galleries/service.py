@@ -2,10 +2,11 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import HttpUrl
-from sqlalchemy import bindparam
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.achievements.service import list_achievements
+from sketchtally.core.database import fetch_first_row
 from sketchtally.core.dates import get_local_date
 from sketchtally.core.media_urls import build_media_url
 from sketchtally.core.pagination import KeysetQuery, Page
@@ -28,6 +29,9 @@ _GALLERY_QUERY = KeysetQuery(
     ),
     sort_columns=(Drawing.local_date, Drawing.created_at, Drawing.id),
 )
+_SELECT_BLOCK = select(Block.created_at).where(
+    Block.blocker_id == bindparam("blocker_id"), Block.blocked_id == bindparam("blocked_id")
+)
 
 
 async def get_gallery(
@@ -49,7 +53,7 @@ async def get_gallery(
         avatar_url=build_media_url(user.avatar_key),
         bio=user.bio,
         public_url=f"{str(public_url).rstrip('/')}/u/{user.handle}",
-        is_blocked=viewer_id is not None and await session.get(Block, block_key) is not None,
+        is_blocked=await fetch_first_row(session, _SELECT_BLOCK, block_key) is not None,
         stats=await get_gallery_stats(session, user_id=user.id, today=today),
         achievements=[achievement for achievement in achievements if achievement.earned_at],
     )

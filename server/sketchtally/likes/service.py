@@ -1,11 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.blocks.interactions import lock_drawing_for_interaction
+from sketchtally.core.database import fetch_first_row
 from sketchtally.likes.schemas import LikeState
 from sketchtally.live_updates.events import LikesChangedEvent
 from sketchtally.live_updates.service import publish_event
@@ -14,19 +15,22 @@ from sketchtally.models.like import Like
 from sketchtally.models.notice import NoticeType
 from sketchtally.notices.service import create_notice, reset_like_notice_times
 
+# Each returns a row only when it changed one.
+_INSERT_LIKE = insert(Like).on_conflict_do_nothing().returning(Like.user_id)
+_DELETE_LIKE = (
+    delete(Like)
+    .where(Like.drawing_id == bindparam("drawing_id"), Like.user_id == bindparam("user_id"))
+    .returning(Like.user_id)
+)
+
 
 async def create_like(
     session: AsyncSession, *, drawing_id: UUID, user_id: UUID, current_time: datetime
 ) -> LikeState:
     """Like a drawing. A repeated call changes nothing."""
     drawing = await lock_drawing_for_interaction(session, drawing_id=drawing_id, user_id=user_id)
-    inserted_like = await session.scalar(
-        insert(Like)
-        .values(drawing_id=drawing_id, user_id=user_id, created_at=current_time)
-        .on_conflict_do_nothing()
-        .returning(Like)
-    )
-    if inserted_like:
+    like = {"drawing_id": drawing_id, "user_id": user_id, "created_at": current_time}
+    if await fetch_first_row(session, _INSERT_LIKE, like):
         await _change_like_count(session, drawing, difference=1)
         if drawing.user_id != user_id:
             await create_notice(
@@ -42,10 +46,7 @@ async def create_like(
 async def delete_like(session: AsyncSession, *, drawing_id: UUID, user_id: UUID) -> LikeState:
     """Withdraw a like. A repeated call changes nothing."""
     drawing = await lock_drawing_for_interaction(session, drawing_id=drawing_id, user_id=user_id)
-    deleted_like = await session.scalar(
-        delete(Like).where(Like.drawing_id == drawing_id, Like.user_id == user_id).returning(Like)
-    )
-    if deleted_like:
+    if await fetch_first_row(session, _DELETE_LIKE, {"drawing_id": drawing_id, "user_id": user_id}):
         await _change_like_count(session, drawing, difference=-1)
         await reset_like_notice_times(session, drawing_ids=[drawing_id])
     return LikeState(like_count=drawing.like_count, is_liked=False)

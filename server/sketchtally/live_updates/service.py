@@ -2,12 +2,16 @@
 
 from collections.abc import Iterable
 
-from sqlalchemy import ARRAY, Text, func, literal, select
+from sqlalchemy import ARRAY, Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.live_updates.events import PublishedEvent
 
 EVENT_CHANNEL = "live_events"
+
+_NOTIFY = select(
+    func.pg_notify(EVENT_CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text))))
+)
 
 
 async def publish_event(session: AsyncSession, *, event: PublishedEvent) -> None:
@@ -16,5 +20,4 @@ async def publish_event(session: AsyncSession, *, event: PublishedEvent) -> None
 
 async def publish_events(session: AsyncSession, *, events: Iterable[PublishedEvent]) -> None:
     """Publish any number of `events` with one SQL statement."""
-    payloads = literal([event.model_dump_json() for event in events], ARRAY(Text))
-    await session.execute(select(func.pg_notify(EVENT_CHANNEL, func.unnest(payloads))))
+    await session.execute(_NOTIFY, {"payloads": [event.model_dump_json() for event in events]})

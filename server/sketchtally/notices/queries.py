@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import Uuid, all_, and_, bindparam, case, func, literal_column, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sketchtally.core.database import fetch_first_row, fetch_rows
 from sketchtally.core.media_urls import build_media_url
 from sketchtally.core.pagination import PAGE_SIZE, AnyRow, KeysetQuery, Page
 from sketchtally.models.base import ContentStatus
@@ -127,8 +128,8 @@ async def list_notices(
 
 async def get_notice_summary(session: AsyncSession, *, user_id: UUID) -> NoticeSummary:
     parameters = {"recipient_id": user_id}
-    unread_count = (await session.execute(_SELECT_UNREAD_COUNT, parameters)).scalar_one()
-    win = (await session.execute(_SELECT_UNREAD_PRIZE_WINS, parameters)).first()
+    [(unread_count,)] = await fetch_rows(session, _SELECT_UNREAD_COUNT, parameters)
+    win = await fetch_first_row(session, _SELECT_UNREAD_PRIZE_WINS, parameters)
     return NoticeSummary(
         unread_count=unread_count,
         unread_prize_win=PrizeWin(notice_id=win.id, month=win.month) if win else None,

@@ -4,15 +4,36 @@ from collections.abc import Collection
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, func, literal, select, update
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sketchtally.core.database import fetch_rows
 from sketchtally.core.errors import NotFoundError
 from sketchtally.live_updates.events import NoticesChangedEvent
 from sketchtally.live_updates.service import publish_event, publish_events
 from sketchtally.models.like import Like
 from sketchtally.models.notice import NOTICE_SUBJECT_CONSTRAINT, Notice, NoticeType
+
+_UPSERT_NOTICE = insert(Notice).on_conflict_do_update(
+    constraint=NOTICE_SUBJECT_CONSTRAINT,
+    set_={Notice.created_at: insert(Notice).excluded.created_at, Notice.read_at: None},
+)
+_LATEST_LIKE_TIME = (
+    select(func.max(Like.created_at))
+    .where(Like.drawing_id == Notice.drawing_id, Like.user_id != Notice.user_id)
+    .scalar_subquery()
+)
+_RESET_LIKE_NOTICE_TIMES = (
+    update(Notice)
+    .where(
+        Notice.drawing_id == any_(bindparam("drawing_ids", type_=ARRAY(Uuid))),
+        Notice.comment_id.is_(None),
+        Notice.type == NoticeType.DRAWING_LIKED,
+    )
+    .values(created_at=func.coalesce(_LATEST_LIKE_TIME, Notice.created_at))
+    .returning(Notice.user_id)
+)
 
 
 async def create_notice(
@@ -29,42 +50,22 @@ async def create_notice(
 
     A notice about a comment takes both `comment_id` and the comment's `drawing_id`.
     """
-    await session.execute(
-        insert(Notice)
-        .values(
-            user_id=user_id,
-            type=notice_type,
-            drawing_id=drawing_id,
-            comment_id=comment_id,
-            month=month,
-            created_at=current_time,
-        )
-        .on_conflict_do_update(
-            constraint=NOTICE_SUBJECT_CONSTRAINT,
-            set_={Notice.created_at: current_time, Notice.read_at: None},
-        )
-    )
+    notice = {
+        "user_id": user_id,
+        "type": notice_type,
+        "drawing_id": drawing_id,
+        "comment_id": comment_id,
+        "month": month,
+        "created_at": current_time,
+    }
+    await session.execute(_UPSERT_NOTICE, notice)
     await publish_event(session, event=NoticesChangedEvent(user_id=user_id))
 
 
 async def reset_like_notice_times(session: AsyncSession, *, drawing_ids: Collection[UUID]) -> None:
     """Date each drawing's like notice by the latest like that remains after a withdrawal."""
-    latest_like_time = (
-        select(func.max(Like.created_at))
-        .where(Like.drawing_id == Notice.drawing_id, Like.user_id != Notice.user_id)
-        .scalar_subquery()
-    )
-    user_ids = await session.scalars(
-        update(Notice)
-        .where(
-            Notice.drawing_id == any_(literal(list(drawing_ids), ARRAY(Uuid))),
-            Notice.comment_id.is_(None),
-            Notice.type == NoticeType.DRAWING_LIKED,
-        )
-        .values(created_at=func.coalesce(latest_like_time, Notice.created_at))
-        .returning(Notice.user_id)
-    )
-    events = [NoticesChangedEvent(user_id=user_id) for user_id in set(user_ids)]
+    rows = await fetch_rows(session, _RESET_LIKE_NOTICE_TIMES, {"drawing_ids": list(drawing_ids)})
+    events = [NoticesChangedEvent(user_id=row.user_id) for row in set(rows)]
     await publish_events(session, events=events)
 
 

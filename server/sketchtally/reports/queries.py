@@ -48,8 +48,12 @@ def _select_targets(
             model.created_at,
             model.target_type,
             model.target_id,
-            User,
-            Drawing,
+            model.target_user_id,
+            User.handle,
+            User.avatar_key,
+            User.bio,
+            User.suspended_at,
+            func.to_json(Drawing.__table__.table_valued(), type_=JSON).label("drawing"),
             Comment.body.label("comment_body"),
             select(func.count()).where(is_related_report).label("report_count"),
             func.to_json(func.array(oldest_reports), type_=JSON).label("reports"),
@@ -72,6 +76,7 @@ _QUEUE_QUERY = KeysetQuery(
     sort_columns=[Report.created_at, Report.id],
     is_descending=False,
 )
+_COUNT_OPEN_TARGETS = select(func.count(Report.target_id.distinct())).where(REPORT_IS_OPEN)
 
 _SELECT_ACTIONS = (
     _select_targets(ModerationAction, _related_report.action_id == ModerationAction.id)
@@ -97,8 +102,7 @@ _SUSPENSIONS_QUERY = KeysetQuery(
 async def list_report_groups(session: AsyncSession, *, cursor: str | None) -> ReportQueuePage:
     """List the targets that have open reports, ordered by their oldest report."""
     page = await _QUEUE_QUERY.fetch_page(session, cursor=cursor, build_item=_build_report_group)
-    count_statement = select(func.count(Report.target_id.distinct())).where(REPORT_IS_OPEN)
-    total_count = (await session.execute(count_statement)).scalar_one()
+    total_count = (await session.execute(_COUNT_OPEN_TARGETS)).scalar_one()
     return ReportQueuePage(items=page.items, next_cursor=page.next_cursor, total_count=total_count)
 
 
@@ -129,10 +133,10 @@ def _build_action(row: AnyRow) -> ModerationActionResponse:
 
 def _collect_fields(row: AnyRow) -> dict[str, object]:
     member = ReportedMember(
-        id=row.User.id,
-        handle=row.User.handle,
-        avatar_url=build_media_url(row.User.avatar_key),
-        bio=row.User.bio,
-        is_suspended=row.User.suspended_at is not None,
+        id=row.target_user_id,
+        handle=row.handle,
+        avatar_url=build_media_url(row.avatar_key),
+        bio=row.bio,
+        is_suspended=row.suspended_at is not None,
     )
-    return {**row._asdict(), "member": member, "drawing": row.Drawing}
+    return {**row._asdict(), "member": member}

@@ -8,9 +8,12 @@ from uuid import UUID
 from sqlalchemy import Select, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sketchtally.core.database import fetch_rows
 from sketchtally.core.dates import list_month_weekdays
+from sketchtally.core.pagination import AnyRow
 from sketchtally.models.streak_state import StreakState
 from sketchtally.models.theme_post import ThemePost
+from sketchtally.models.user import User
 from sketchtally.streaks.rules import (
     Run,
     calculate_best_streak,
@@ -29,19 +32,30 @@ class StreakSummary:
     valid_runs: Sequence[Run] = ()
 
 
-# Built once, because Today and every gallery run it.
-_SELECT_STATE = select(
-    StreakState.last_post_date,
-    StreakState.last_run_length,
-    StreakState.best_streak,
-    StreakState.completed_month_count,
-).where(StreakState.user_id == bindparam("user_id"))
+# One row for the member "user_id", to which Today and galleries add their own columns.
+SELECT_STREAK_STATE = (
+    select(
+        StreakState.last_post_date,
+        StreakState.last_run_length,
+        StreakState.best_streak,
+        StreakState.completed_month_count,
+    )
+    .outerjoin_from(User, StreakState)
+    .where(User.id == bindparam("user_id"))
+)
 
 
 async def get_streak_summary(session: AsyncSession, *, user_id: UUID, today: date) -> StreakSummary:
     """Return a member's streaks on their local date `today`."""
-    state = (await session.execute(_SELECT_STATE, {"user_id": user_id})).first()
-    if state is None:
+    [state] = await fetch_rows(session, SELECT_STREAK_STATE, {"user_id": user_id})
+    return await summarize_streak_state(session, state, user_id=user_id, today=today)
+
+
+async def summarize_streak_state(
+    session: AsyncSession, state: AnyRow, *, user_id: UUID, today: date
+) -> StreakSummary:
+    """Return the streaks on `today` from a row of `SELECT_STREAK_STATE`."""
+    if state.best_streak is None:
         return StreakSummary()
     if state.last_post_date is not None and state.last_post_date <= today:
         runs = [Run(state.last_run_length, state.last_post_date)]
