@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.account_data.archive import ArchiveContent
 from sketchtally.account_data.file_names import build_drawing_file_name
-from sketchtally.challenges.queries import CHALLENGE_PROGRESS, DRAWING_SORT_COLUMNS
+from sketchtally.challenges.queries import CHALLENGE_PROGRESS
 from sketchtally.core.pagination import AnySelect
 from sketchtally.models.block import Block
 from sketchtally.models.challenge import Challenge, ChallengeDrawing
@@ -49,7 +49,7 @@ _SELECT_DRAWINGS = (
     )
     .outerjoin_from(Drawing, Theme, Theme.month == Drawing.theme_month)
     .where(Drawing.user_id == _USER_ID)
-    .order_by(*DRAWING_SORT_COLUMNS)
+    .order_by(Drawing.local_date, Drawing.created_at, Drawing.id)
 )
 
 _LIST_QUERIES_BY_PATH: Mapping[str, AnySelect] = {

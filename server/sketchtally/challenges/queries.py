@@ -2,7 +2,7 @@
 
 from itertools import chain
 
-from sqlalchemy import ARRAY, any_, case, distinct, func, select, true
+from sqlalchemy import ARRAY, all_, case, distinct, func, literal_column, select
 from sqlalchemy.dialects.postgresql import JSONB
 
 from sketchtally.challenges.schemas import ChallengeThumbnail
@@ -13,46 +13,53 @@ from sketchtally.models.drawing import DRAWING_IS_VISIBLE, Drawing
 _LATEST_DRAWING_COUNT = 4
 
 # A late upload sorts by the day it was drawn, not by the time it arrived.
-DRAWING_SORT_COLUMNS = (Drawing.local_date, Drawing.created_at, Drawing.id)
+TAG_SORT_COLUMNS = (
+    ChallengeDrawing.local_date,
+    ChallengeDrawing.created_at,
+    ChallengeDrawing.drawing_id,
+)
 
-_TAGGED_DRAWING_IDS = (
-    select(ChallengeDrawing.drawing_id)
-    .where(ChallengeDrawing.challenge_id == Challenge.id)
+# Excluding the member's few removed drawings is faster than reading each tagged drawing.
+_REMOVED_DRAWING_IDS = func.array(
+    select(Drawing.id)
+    .where(Drawing.user_id == Challenge.user_id, ~DRAWING_IS_VISIBLE)
     .correlate(Challenge)
     .scalar_subquery()
 )
-# An id array is read through the primary key. A join can scan `drawings` once per challenge.
-_IS_COUNTED = (Drawing.id == any_(func.array(_TAGGED_DRAWING_IDS))) & DRAWING_IS_VISIBLE
-_IS_IN_DATE_RANGE = Drawing.local_date.between(
-    func.coalesce(Challenge.start_date, Drawing.local_date),
-    func.coalesce(Challenge.end_date, Drawing.local_date),
+_COUNTED_TAGS = (
+    select()
+    .where(
+        ChallengeDrawing.challenge_id == Challenge.id,
+        ChallengeDrawing.drawing_id != all_(_REMOVED_DRAWING_IDS),
+    )
+    .correlate(Challenge)
 )
-_POSTED_DAY_COUNT = func.count(distinct(Drawing.local_date)).filter(_IS_IN_DATE_RANGE)
-_PROGRESS = case((Challenge.type == ChallengeType.DAILY, _POSTED_DAY_COUNT), else_=func.count())
-_SELECT_PROGRESS = select(_PROGRESS.label("progress")).where(_IS_COUNTED).correlate(Challenge)
+_IS_IN_DATE_RANGE = ChallengeDrawing.local_date.between(
+    func.coalesce(Challenge.start_date, ChallengeDrawing.local_date),
+    func.coalesce(Challenge.end_date, ChallengeDrawing.local_date),
+)
+_POSTED_DAY_COUNT = func.count(distinct(ChallengeDrawing.local_date)).filter(_IS_IN_DATE_RANGE)
 
-CHALLENGE_PROGRESS = _SELECT_PROGRESS.scalar_subquery()
+CHALLENGE_PROGRESS = _COUNTED_TAGS.add_columns(
+    case((Challenge.type == ChallengeType.DAILY, _POSTED_DAY_COUNT), else_=func.count())
+).scalar_subquery()
 
 
 def select_challenges() -> AnySelect:
-    """Select the fields of `ChallengeResponse`, with one pass over each challenge's drawings."""
-    newest_first = [column.desc() for column in DRAWING_SORT_COLUMNS]
-    summary = _SELECT_PROGRESS.add_columns(
-        func.array_agg(Drawing.id).aggregate_order_by(*newest_first).label("drawing_ids")
-    ).lateral()
-    drawing_ids = summary.c.drawing_ids
-
+    """Select the fields of `ChallengeResponse`."""
     thumbnail_fields = ((name, getattr(Drawing, name)) for name in ChallengeThumbnail.model_fields)
-    thumbnails = select(
-        func.jsonb_build_object(*chain.from_iterable(thumbnail_fields), type_=JSONB)
-    ).correlate(summary)
-    first = thumbnails.where(Drawing.id == drawing_ids[func.cardinality(drawing_ids)])
-    latest = thumbnails.where(Drawing.id == any_(drawing_ids[1:_LATEST_DRAWING_COUNT]))
-    latest_array = func.array(latest.order_by(*newest_first).scalar_subquery(), type_=ARRAY(JSONB))
-
+    thumbnails = _COUNTED_TAGS.add_columns(
+        select(func.jsonb_build_object(*chain.from_iterable(thumbnail_fields), type_=JSONB))
+        .where(Drawing.id == ChallengeDrawing.drawing_id)
+        .scalar_subquery()
+    )
+    first = thumbnails.order_by(*TAG_SORT_COLUMNS).limit(literal_column("1"))
+    latest = thumbnails.order_by(*(column.desc() for column in TAG_SORT_COLUMNS)).limit(
+        literal_column(str(_LATEST_DRAWING_COUNT))
+    )
     return select(
         *Challenge.__table__.columns,
-        summary.c.progress,
+        CHALLENGE_PROGRESS.label("progress"),
         first.label("first_drawing"),
-        latest_array.label("latest_drawings"),
-    ).join_from(Challenge, summary, true())
+        func.array(latest.scalar_subquery(), type_=ARRAY(JSONB)).label("latest_drawings"),
+    )

@@ -30,7 +30,7 @@ async def tag_drawing(
     challenge_ids: Sequence[UUID],
     current_time: datetime,
 ) -> TaggingResult:
-    """Tag a drawing with each of the member's challenges that accepts it, and skip other ids."""
+    """Tag a drawing created at `current_time` with each challenge that accepts it."""
     if not challenge_ids:
         return TaggingResult(accepted_ids=[], skipped_ids=[], completed_challenges=[])
     challenges = await session.scalars(
@@ -43,7 +43,12 @@ async def tag_drawing(
         if challenge_id not in accepted_ids
     ]
     session.add_all(
-        ChallengeDrawing(challenge_id=challenge_id, drawing_id=drawing_id)
+        ChallengeDrawing(
+            challenge_id=challenge_id,
+            drawing_id=drawing_id,
+            local_date=local_date,
+            created_at=current_time,
+        )
         for challenge_id in accepted_ids
     )
     completed_challenges = await refresh_challenge_completion(

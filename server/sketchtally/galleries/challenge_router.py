@@ -6,7 +6,7 @@ from fastapi import APIRouter
 from sqlalchemy import bindparam
 
 from sketchtally.auth.dependencies import Member
-from sketchtally.challenges.queries import DRAWING_SORT_COLUMNS
+from sketchtally.challenges.queries import TAG_SORT_COLUMNS
 from sketchtally.challenges.service import get_own_challenge
 from sketchtally.core.dependencies import DatabaseSession
 from sketchtally.core.pagination import KeysetQuery, Page
@@ -21,7 +21,7 @@ _CHALLENGE_DRAWINGS = KeysetQuery(
     select_drawings()
     .join(ChallengeDrawing, ChallengeDrawing.drawing_id == Drawing.id)
     .where(ChallengeDrawing.challenge_id == bindparam("challenge_id")),
-    sort_columns=DRAWING_SORT_COLUMNS,
+    sort_columns=TAG_SORT_COLUMNS,
 )
 
 

@@ -56,8 +56,16 @@ class ChallengeDrawing(Base):
     """A drawing that counts for a challenge."""
 
     __tablename__ = "challenge_drawings"
+    __table_args__ = (
+        Index(
+            "ix_challenge_drawings_grid", "challenge_id", "local_date", "created_at", "drawing_id"
+        ),
+    )
 
     challenge_id: Mapped[UUID] = mapped_column(
         ForeignKey("challenges.id", ondelete="CASCADE"), primary_key=True
     )
     drawing_id: Mapped[DrawingReference] = mapped_column(primary_key=True, index=True)
+    # Copies of the drawing's columns, which never change, so that one index sorts a challenge.
+    local_date: Mapped[date]
+    created_at: Mapped[datetime]

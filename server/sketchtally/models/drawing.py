@@ -48,6 +48,7 @@ class Drawing(Base):
             "id",
             postgresql_include=["status", "like_count"],
         ),
+        Index("ix_drawings_removed", "user_id", "id", postgresql_where=text("status <> 'visible'")),
     )
 
     id: Mapped[UuidPrimaryKey]

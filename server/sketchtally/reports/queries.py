@@ -16,6 +16,7 @@ from sketchtally.models.user import User
 from sketchtally.reports.schemas import (
     MAX_LISTED_REPORT_COUNT,
     ModerationActionResponse,
+    ReportedDrawing,
     ReportedMember,
     ReportGroup,
     ReportQueuePage,
@@ -23,6 +24,9 @@ from sketchtally.reports.schemas import (
 
 _related_report = aliased(Report)
 _reporter, _admin, _undoing_admin = aliased(User), aliased(User), aliased(User)
+_DRAWING_COLUMNS_BY_FIELD = {
+    name: getattr(Drawing, name).label(f"drawing_{name}") for name in ReportedDrawing.model_fields
+}
 
 
 def _select_targets(
@@ -53,7 +57,7 @@ def _select_targets(
             User.avatar_key,
             User.bio,
             User.suspended_at,
-            func.to_json(Drawing.__table__.table_valued(), type_=JSON).label("drawing"),
+            *_DRAWING_COLUMNS_BY_FIELD.values(),
             Comment.body.label("comment_body"),
             select(func.count()).where(is_related_report).label("report_count"),
             func.to_json(func.array(oldest_reports), type_=JSON).label("reports"),
@@ -139,4 +143,6 @@ def _collect_fields(row: AnyRow) -> dict[str, object]:
         bio=row.bio,
         is_suspended=row.suspended_at is not None,
     )
-    return {**row._asdict(), "member": member}
+    fields = row._asdict()
+    drawing = {name: fields[column.name] for name, column in _DRAWING_COLUMNS_BY_FIELD.items()}
+    return {**fields, "member": member, "drawing": drawing if row.drawing_id else None}

@@ -24,7 +24,7 @@ async def test_artist_can_list_the_comments_of_their_removed_drawing(artist, rem
     assert await list_comment_bodies(artist.client, removed_drawing) == []
 
 
-async def test_list_takes_two_statements_for_any_length(
+async def test_list_takes_one_statement_for_any_length(
     client, create_member, drawing, record_statements
 ):
     for _ in range(20):
@@ -33,4 +33,4 @@ async def test_list_takes_two_statements_for_any_length(
     with record_statements() as statements:
         bodies = await list_comment_bodies(client, drawing)
 
-    assert (len(bodies), len(statements)) == (20, 2)
+    assert (len(bodies), len(statements)) == (20, 1)

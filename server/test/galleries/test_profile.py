@@ -108,4 +108,4 @@ async def test_statement_count_is_fixed(
     with record_statements() as statements:
         await get_gallery(member.client, other_member)
 
-    assert len(statements) == 6
+    assert len(statements) == 5

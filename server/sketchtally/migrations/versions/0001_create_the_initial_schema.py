@@ -227,6 +227,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_include=["status", "like_count"],
     )
+    op.create_index(
+        "ix_drawings_removed",
+        "drawings",
+        ["user_id", "id"],
+        unique=False,
+        postgresql_where=sa.text("status <> 'visible'"),
+    )
     op.create_table(
         "prize_draws",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -281,6 +288,8 @@ def upgrade() -> None:
         "challenge_drawings",
         sa.Column("challenge_id", sa.Uuid(), nullable=False),
         sa.Column("drawing_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["challenge_id"],
             ["challenges.id"],
@@ -297,6 +306,12 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_challenge_drawings_drawing_id"), "challenge_drawings", ["drawing_id"], unique=False
+    )
+    op.create_index(
+        "ix_challenge_drawings_grid",
+        "challenge_drawings",
+        ["challenge_id", "local_date", "created_at", "drawing_id"],
+        unique=False,
     )
     op.create_table(
         "comments",
@@ -627,12 +642,18 @@ def downgrade() -> None:
     op.drop_table("likes")
     op.drop_index(op.f("ix_comments_drawing_id_created_at_id"), table_name="comments")
     op.drop_table("comments")
+    op.drop_index("ix_challenge_drawings_grid", table_name="challenge_drawings")
     op.drop_index(op.f("ix_challenge_drawings_drawing_id"), table_name="challenge_drawings")
     op.drop_table("challenge_drawings")
     op.drop_table("user_achievements")
     op.drop_table("streak_states")
     op.drop_index(op.f("ix_prize_draws_run_by"), table_name="prize_draws")
     op.drop_table("prize_draws")
+    op.drop_index(
+        "ix_drawings_removed",
+        table_name="drawings",
+        postgresql_where=sa.text("status <> 'visible'"),
+    )
     op.drop_index(
         "ix_drawings_gallery", table_name="drawings", postgresql_include=["status", "like_count"]
     )
