@@ -1,5 +1,5 @@
 import {faComment} from '@fortawesome/free-regular-svg-icons/faComment';
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {formatCompactCount, formatQuantity} from '../../lib/Helpers/textHelper';
@@ -25,7 +25,7 @@ function DrawingCard({drawing}: Props) {
   const {artist, commentCount, title} = drawing;
 
   function openDrawing(): void {
-    navigation.dispatch(StackActions.push('Drawing', {drawingId: drawing.id}));
+    navigation.navigate('Drawing', {drawingId: drawing.id});
   }
 
   return (

@@ -1,4 +1,4 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 import {useMediaUrl} from '../../lib/Hooks/useMediaUrl';
@@ -27,11 +27,7 @@ function DrawingTile({drawing, style}: Props) {
   return (
     <Touchable
       aria-label={isRemoved ? `${title}, removed` : title}
-      onPress={() =>
-        navigation.dispatch(
-          StackActions.push('Drawing', {drawingId: drawing.id}),
-        )
-      }
+      onPress={() => navigation.navigate('Drawing', {drawingId: drawing.id})}
       style={style}>
       <Artwork
         uri={getMediaUrl(drawing.thumbnailKey)}

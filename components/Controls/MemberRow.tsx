@@ -1,4 +1,4 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import Avatar from './Avatar';
 import ListRow from './ListRow';
 
@@ -16,9 +16,7 @@ export default function MemberRow({member, description}: Props) {
       label={member.handle}
       description={description}
       onPress={() =>
-        navigation.dispatch(
-          StackActions.push('MemberGallery', {handle: member.handle}),
-        )
+        navigation.navigate('MemberGallery', {handle: member.handle})
       }
     />
   );

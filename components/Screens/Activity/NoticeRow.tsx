@@ -1,4 +1,4 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {View} from 'react-native';
 import {getNoticeText} from '../../../lib/Helpers/noticeHelper';
@@ -37,9 +37,7 @@ function NoticeRow({notice, isUnread}: Props) {
     if (month) {
       navigation.navigate('PrizeWon', {month});
     } else if (drawing) {
-      navigation.dispatch(
-        StackActions.push('Drawing', {drawingId: drawing.id}),
-      );
+      navigation.navigate('Drawing', {drawingId: drawing.id});
     } else {
       dialogs.showToast("That drawing isn't here any more.");
     }

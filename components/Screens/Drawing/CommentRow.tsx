@@ -1,6 +1,6 @@
 import {faEllipsis} from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useElapsedTime} from '../../../lib/Hooks/useElapsedTime';
@@ -70,9 +70,7 @@ function CommentRow({comment, artistId, onDelete}: Props) {
       <Touchable
         aria-label={`${author.handle}'s gallery`}
         onPress={() =>
-          navigation.dispatch(
-            StackActions.push('MemberGallery', {handle: author.handle}),
-          )
+          navigation.navigate('MemberGallery', {handle: author.handle})
         }
         style={styles.touchTarget}>
         <Avatar member={author} size={COMMENT_AVATAR_SIZE} />

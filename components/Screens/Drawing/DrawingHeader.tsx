@@ -1,4 +1,4 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {formatDate} from '../../../lib/Helpers/dateHelper';
 import {MIN_TOUCH_SIZE, spacing} from '../../../styles/layout';
@@ -22,9 +22,7 @@ export default function DrawingHeader({drawing}: Props) {
       <Touchable
         aria-label={`By ${handle}, ${date}`}
         accessibilityHint="Opens their gallery"
-        onPress={() =>
-          navigation.dispatch(StackActions.push('MemberGallery', {handle}))
-        }
+        onPress={() => navigation.navigate('MemberGallery', {handle})}
         style={styles.artist}>
         <Avatar member={drawing.artist} size={40} />
         <View style={styles.text}>

@@ -1,4 +1,4 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {type StyleProp, View, type ViewStyle} from 'react-native';
 import {getDayOfMonth} from '../../../lib/Helpers/dateHelper';
 import {describeDay} from '../../../lib/Helpers/todayTextHelper';
@@ -25,11 +25,7 @@ export default function DrawingDayCell({date, drawing, style}: Props) {
     <Touchable
       aria-label={describeDay(date, 'posted')}
       accessibilityHint="Opens the drawing"
-      onPress={() =>
-        navigation.dispatch(
-          StackActions.push('Drawing', {drawingId: drawing.id}),
-        )
-      }
+      onPress={() => navigation.navigate('Drawing', {drawingId: drawing.id})}
       style={style}>
       <Artwork
         uri={getMediaUrl(drawing.thumbnailKey)}
