@@ -7,7 +7,8 @@ from click.testing import CliRunner
 from dev.database import replace_database_name
 from sketchtally.cli import cli
 from sketchtally.core.settings import Settings
-from test.server_process import build_production_environment
+from test.support.api.members import get_profile
+from test.support.server_process import build_production_environment
 
 SAMPLE_ENV = (Path(__file__).parent.parent / "sample.env").read_text()
 
@@ -26,13 +27,13 @@ def run_command(database_url, tmp_path, monkeypatch):
 async def test_grant_admin_applies_to_existing_sessions(run_command, member):
     await run_command("grant-admin", f" {member.email.upper()}")
 
-    assert (await member.client.get("/me")).json()["role"] == "admin"
+    assert (await get_profile(member))["role"] == "admin"
 
 
 async def test_revoke_admin_applies_to_existing_sessions(run_command, admin):
     await run_command("revoke-admin", admin.email)
 
-    assert (await admin.client.get("/me")).json()["role"] == "member"
+    assert (await get_profile(admin))["role"] == "member"
 
 
 async def test_grant_admin_reports_an_unknown_address(run_command):

@@ -5,9 +5,13 @@ import os
 
 from dev.export_openapi import OPENAPI_PATH
 from sketchtally.models.user import Role
-from test.path_parameters import create_path_parameters
-from test.server_process import COMMAND_PATH, build_production_environment, run_server_process
-from test.smtp_server import run_smtp_server
+from test.support.path_parameters import create_path_parameters
+from test.support.server_process import (
+    build_production_environment,
+    build_script_command,
+    run_server_process,
+)
+from test.support.smtp_server import run_smtp_server
 
 # Raise this for a longer search than the quick default.
 EXAMPLES_PER_ROUTE = os.environ.get("SCHEMATHESIS_EXAMPLES", "5")
@@ -32,7 +36,7 @@ async def test_generated_requests_get_documented_responses_and_no_5xx(
         )
         async with run_server_process(environment, working_directory=tmp_path) as server:
             process = await asyncio.create_subprocess_exec(
-                COMMAND_PATH.with_name("schemathesis"),
+                *build_script_command("schemathesis"),
                 "run",
                 OPENAPI_PATH,
                 f"--url={server.client.base_url}",

@@ -4,10 +4,9 @@ from enum import Enum
 
 import pytest
 from fastapi.routing import iter_route_contexts
-from sqlalchemy import update
 
-from sketchtally.models.user import User
-from test.path_parameters import create_path_parameters
+from test.support.api.moderation import moderate_target
+from test.support.path_parameters import create_path_parameters
 
 
 class Access(Enum):
@@ -137,12 +136,12 @@ def test_every_route_has_an_entry(app):
 
 @pytest.mark.parametrize(("route", "access"), ROUTE_ACCESS_PAIRS)
 async def test_route_admits_exactly_its_callers(
-    route, access, call_route, client, create_member, member, admin, owner, clock
+    route, access, call_route, client, create_member, suspended_member, member, admin, owner
 ):
     clients_by_caller = {
         "visitor": client,
         "no_handle": (await create_member(handle=None)).client,
-        "suspended": (await create_member(suspended_at=clock.get_current_time())).client,
+        "suspended": suspended_member.client,
         "member": member.client,
         "admin": admin.client,
         "owner": owner.client,
@@ -160,11 +159,8 @@ async def test_route_admits_exactly_its_callers(
 
 
 @pytest.mark.parametrize("route", ROUTES_BY_ACCESS[Access.OWNER])
-async def test_suspended_owner_can_only_read(route, call_route, owner, session, clock):
-    await session.execute(
-        update(User).where(User.id == owner.id).values(suspended_at=clock.get_current_time())
-    )
-    await session.commit()
+async def test_suspended_owner_can_only_read(route, call_route, owner, admin):
+    await moderate_target(admin, "member", owner.id)
 
     response = await call_route(owner.client, route)
 

@@ -9,8 +9,9 @@ from sketchtally.models.prize_draw import PrizeDraw, PrizeDrawWinner
 from sketchtally.models.report import Report, ReportTargetType
 from sketchtally.models.user import Role
 from test.account_data.helpers import PERSONAL_TEXT, like_and_comment
-from test.challenges.helpers import create_challenge
-from test.drawings.helpers import SMALL_JPEG, post_drawing
+from test.support.api.challenges import create_challenge
+from test.support.api.drawings import SMALL_JPEG, post_drawing
+from test.support.api.members import upload_avatar
 
 
 @pytest.fixture
@@ -19,7 +20,7 @@ async def other_drawing(other_member):
 
 
 @pytest.fixture
-async def established_member(create_member, other_member, other_drawing, admin, insert_rows, clock):
+async def referenced_member(create_member, other_member, other_drawing, admin, insert_rows, clock):
     """A member whom every foreign key to `users` references at least once."""
     member = await create_member(
         handle=PERSONAL_TEXT,
@@ -29,13 +30,13 @@ async def established_member(create_member, other_member, other_drawing, admin, 
         reminder_time="19:30",
         role=Role.ADMIN,
     )
-    (await member.client.put("/me/avatar", files={"image": SMALL_JPEG})).raise_for_status()
+    (await upload_avatar(member, SMALL_JPEG)).raise_for_status()
     challenge = await create_challenge(member, name=PERSONAL_TEXT)
     drawing = await post_drawing(
         member, title=PERSONAL_TEXT, caption=PERSONAL_TEXT, challengeIds=[challenge["id"]]
     )
-    await like_and_comment(member, other_drawing["id"], PERSONAL_TEXT)
-    await like_and_comment(other_member, drawing["id"])
+    await like_and_comment(member, other_drawing, PERSONAL_TEXT)
+    await like_and_comment(other_member, drawing)
 
     current_time = clock.get_current_time()
     for actor, subject in ((member, admin), (admin, member)):

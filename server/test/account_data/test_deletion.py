@@ -10,9 +10,12 @@ from sketchtally.models.base import Base
 from sketchtally.models.drawing import Drawing
 from sketchtally.models.user import User
 from test.account_data.helpers import PERSONAL_TEXT, like_and_comment
-from test.auth.helpers import build_auth_headers, sign_in
-from test.drawings.helpers import get_error, post_drawing, send_drawing
-from test.streaks.helpers import credit_dates
+from test.support.api.auth import build_auth_headers, sign_in
+from test.support.api.community import list_notices
+from test.support.api.drawings import get_drawing, post_drawing, send_drawing
+from test.support.api.members import delete_account, send_account_deletion
+from test.support.api.responses import get_error
+from test.support.rows import count_rows, insert_theme_posts
 
 USER_REFERENCES = {
     str(foreign_key.parent): foreign_key.parent
@@ -29,14 +32,6 @@ RETAINED_REFERENCES = {
 }
 
 
-async def send_deletion(member, handle):
-    return await member.client.delete("/me", params={"handle": handle})
-
-
-async def delete_account(member):
-    (await send_deletion(member, member.handle)).raise_for_status()
-
-
 async def find_references(session, member):
     """Return the name of each column in the schema that references `member`."""
     return {
@@ -47,7 +42,7 @@ async def find_references(session, member):
 
 
 async def get_counts(client, drawing):
-    drawing = (await client.get(f"/drawings/{drawing['id']}")).json()
+    drawing = await get_drawing(client, drawing)
     return drawing["likeCount"], drawing["commentCount"]
 
 
@@ -55,14 +50,14 @@ async def get_counts(client, drawing):
 async def test_handle_confirms_however_it_is_typed(create_member, typed_handle):
     member = await create_member(handle="Ink_1")
 
-    assert (await send_deletion(member, typed_handle)).status_code == 204
+    assert (await send_account_deletion(member, typed_handle)).status_code == 204
 
 
 @pytest.mark.parametrize("typed_handle", ["", "Ink", "Ink_12"])
 async def test_wrong_handle_deletes_nothing(create_member, typed_handle):
     member = await create_member(handle="Ink_1")
 
-    assert get_error(await send_deletion(member, typed_handle)) == (422, "handle_mismatch")
+    assert get_error(await send_account_deletion(member, typed_handle)) == (422, "handle_mismatch")
     assert (await member.client.get("/me")).status_code == 200
 
 
@@ -72,35 +67,35 @@ async def test_account_without_a_handle_needs_no_confirmation(create_member):
     assert (await user.client.delete("/me")).status_code == 204
 
 
-async def test_suspended_member_can_delete_the_account(create_member, clock):
-    member = await create_member(suspended_at=clock.get_current_time())
+async def test_suspended_member_can_delete_the_account(suspended_member):
+    assert (
+        await send_account_deletion(suspended_member, suspended_member.handle)
+    ).status_code == 204
 
-    assert (await send_deletion(member, member.handle)).status_code == 204
 
-
-async def test_only_administration_records_reference_a_deleted_member(established_member, session):
+async def test_only_administration_records_reference_a_deleted_member(referenced_member, session):
     # A new table fails here until the fixture gives it a row.
-    assert await find_references(session, established_member) == set(USER_REFERENCES)
+    assert await find_references(session, referenced_member) == set(USER_REFERENCES)
 
-    await delete_account(established_member)
+    await delete_account(referenced_member)
 
-    assert await find_references(session, established_member) == RETAINED_REFERENCES
+    assert await find_references(session, referenced_member) == RETAINED_REFERENCES
 
 
-async def test_no_table_keeps_a_deleted_members_text(established_member, session):
-    await delete_account(established_member)
+async def test_no_table_keeps_a_deleted_members_text(referenced_member, session):
+    await delete_account(referenced_member)
 
     for table in Base.metadata.sorted_tables:
         for row in await session.execute(select(table)):
             assert PERSONAL_TEXT not in str(tuple(row)), table.name
 
 
-async def test_remaining_row_is_anonymous(established_member, session, clock):
-    await delete_account(established_member)
+async def test_remaining_row_is_anonymous(referenced_member, session, clock):
+    await delete_account(referenced_member)
 
-    result = await session.execute(select(User.__table__).where(User.id == established_member.id))
+    result = await session.execute(select(User.__table__).where(User.id == referenced_member.id))
     assert {name: value for name, value in result.mappings().one().items() if value} == {
-        "id": established_member.id,
+        "id": referenced_member.id,
         "time_zone": "UTC",
         "role": "member",
         "created_at": clock.get_current_time(),
@@ -109,8 +104,8 @@ async def test_remaining_row_is_anonymous(established_member, session, clock):
     }
 
 
-async def test_only_other_members_images_remain(established_member, other_drawing, image_store):
-    await delete_account(established_member)
+async def test_only_other_members_images_remain(referenced_member, other_drawing, image_store):
+    await delete_account(referenced_member)
 
     assert set(image_store.images) == {other_drawing["imageKey"], other_drawing["thumbnailKey"]}
 
@@ -129,11 +124,11 @@ async def test_job_deletes_the_images_that_a_failing_store_kept(
 
 
 @pytest.mark.parametrize("path_prefix", ["/users", "/u"])
-async def test_gallery_is_not_found(established_member, client, path_prefix):
-    path = f"{path_prefix}/{established_member.handle}"
+async def test_gallery_is_not_found(referenced_member, client, path_prefix):
+    path = f"{path_prefix}/{referenced_member.handle}"
     assert (await client.get(path)).status_code == 200
 
-    await delete_account(established_member)
+    await delete_account(referenced_member)
 
     assert (await client.get(path)).status_code == 404
 
@@ -159,28 +154,26 @@ async def test_email_address_and_handle_are_free_for_a_new_account(member, clien
     assert response.raise_for_status().json()["id"] != str(member.id)
 
 
-async def test_other_members_counts_are_corrected(
-    established_member, member, other_drawing, client
-):
-    await like_and_comment(member, other_drawing["id"])
+async def test_other_members_counts_are_corrected(referenced_member, member, other_drawing, client):
+    await like_and_comment(member, other_drawing)
     assert await get_counts(client, other_drawing) == (2, 2)
 
-    await delete_account(established_member)
+    await delete_account(referenced_member)
 
     assert await get_counts(client, other_drawing) == (1, 1)
 
 
-async def test_other_members_notices_lose_the_deleted_member(established_member, other_member):
-    await delete_account(established_member)
+async def test_other_members_notices_omit_the_deleted_member(referenced_member, other_member):
+    await delete_account(referenced_member)
 
-    assert (await other_member.client.get("/me/notices")).json()["items"] == []
+    assert await list_notices(other_member) == []
 
 
-async def test_deleted_member_is_not_eligible_for_the_draw(established_member, admin, session):
-    await credit_dates(session, established_member, list_month_weekdays(date(2026, 12, 1)))
+async def test_deleted_member_is_not_eligible_for_the_draw(referenced_member, admin, session):
+    await insert_theme_posts(session, referenced_member, list_month_weekdays(date(2026, 12, 1)))
     assert (await admin.client.get("/admin/draws/2026-12")).json()["eligibleCount"] == 1
 
-    await delete_account(established_member)
+    await delete_account(referenced_member)
 
     assert (await admin.client.get("/admin/draws/2026-12")).json()["eligibleCount"] == 0
 
@@ -192,23 +185,23 @@ async def test_members_who_interacted_can_be_deleted_simultaneously(
     drawings = [other_drawing] + [await post_drawing(member) for member in members]
     for member in members:
         for drawing in drawings:
-            await like_and_comment(member, drawing["id"])
+            await like_and_comment(member, drawing)
 
     await asyncio.gather(*(delete_account(member) for member in members))
 
     assert await get_counts(client, other_drawing) == (0, 0)
 
 
-async def test_counts_stay_right_when_interactions_race_a_deletion(
+async def test_counts_stay_correct_when_interactions_race_a_deletion(
     create_member, member, other_drawing, client
 ):
     own_drawing = await post_drawing(member)
     remaining_members = [await create_member() for _ in range(3)]
 
     await asyncio.gather(
-        like_and_comment(member, other_drawing["id"]),
+        like_and_comment(member, other_drawing),
         *(
-            like_and_comment(remaining_member, drawing["id"])
+            like_and_comment(remaining_member, drawing)
             for remaining_member in remaining_members
             for drawing in (own_drawing, other_drawing)
         ),
@@ -221,5 +214,5 @@ async def test_counts_stay_right_when_interactions_race_a_deletion(
 async def test_upload_that_races_a_deletion_leaves_nothing(member, image_store, session):
     await asyncio.gather(send_drawing(member), delete_account(member))
 
-    assert await session.scalar(select(func.count(Drawing.id))) == 0
+    assert await count_rows(session, Drawing) == 0
     assert image_store.images == {}

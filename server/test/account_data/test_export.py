@@ -7,9 +7,9 @@ import pytest
 
 from sketchtally.account_data.router import EXPORTS_PER_HOUR
 from test.account_data.helpers import PERSONAL_TEXT
-from test.clients import create_client
-from test.drawings.helpers import post_drawing
-from test.feed.helpers import build_drawing
+from test.support.api.drawings import post_drawing
+from test.support.clients import create_client
+from test.support.rows import build_drawing
 
 
 async def download_archive(member):
@@ -35,8 +35,8 @@ def read_document(archive, path):
     return json.loads(archive.read(path))
 
 
-async def test_export_is_a_download_of_known_size(established_member):
-    response = await established_member.client.get("/me/export")
+async def test_export_is_a_download_of_known_size(referenced_member):
+    response = await referenced_member.client.get("/me/export")
 
     assert response.headers["Content-Type"] == "application/zip"
     assert response.headers["Content-Length"] == str(len(response.content))
@@ -58,11 +58,11 @@ async def test_export_holds_each_drawing_at_full_size(member, image_store):
     assert archive.read(record["file"]) == image_store.images[drawing["imageKey"]]
 
 
-async def test_export_holds_the_profile_and_avatar(established_member, image_store):
-    archive = await download_archive(established_member)
+async def test_export_holds_the_profile_and_avatar(referenced_member, image_store):
+    archive = await download_archive(referenced_member)
 
     profile = read_document(archive, "profile.json")
-    assert (profile["email"], profile["bio"]) == (established_member.email, PERSONAL_TEXT)
+    assert (profile["email"], profile["bio"]) == (referenced_member.email, PERSONAL_TEXT)
     assert archive.read("avatar.jpg") == image_store.images[profile["avatarKey"]]
 
 
@@ -80,10 +80,8 @@ async def test_export_holds_the_profile_and_avatar(established_member, image_sto
         ("reports.json", {"reason": PERSONAL_TEXT}),
     ],
 )
-async def test_document_holds_only_the_members_own_record(
-    established_member, path, expected_fields
-):
-    [record] = read_document(await download_archive(established_member), path)
+async def test_document_holds_only_the_members_own_record(referenced_member, path, expected_fields):
+    [record] = read_document(await download_archive(referenced_member), path)
 
     assert expected_fields.items() <= record.items()
 
@@ -95,10 +93,8 @@ async def test_new_member_gets_a_valid_archive(member):
     assert read_document(archive, "drawings.json") == []
 
 
-async def test_suspended_member_can_export(create_member, clock):
-    member = await create_member(suspended_at=clock.get_current_time())
-
-    assert (await member.client.get("/me/export")).status_code == 200
+async def test_suspended_member_can_export(suspended_member):
+    assert (await suspended_member.client.get("/me/export")).status_code == 200
 
 
 async def test_lost_image_does_not_block_the_others(member, image_store):
@@ -132,19 +128,19 @@ async def test_exports_are_rate_limited(member):
     assert (await member.client.get("/me/export")).status_code == 429
 
 
-async def test_download_holds_no_database_connection(app, established_member):
+async def test_download_holds_no_database_connection(app, referenced_member):
     connection_counts = set()
 
     await stream_archive(
         app,
-        established_member,
+        referenced_member,
         lambda _chunk: connection_counts.add(app.state.engine.pool.checkedout()),
     )
 
     assert connection_counts == {0}
 
 
-async def test_memory_stays_flat_for_2000_drawings(app, member, image_store, insert_rows):
+async def test_memory_is_bounded_for_2000_drawings(app, member, image_store, insert_rows):
     drawings = [build_drawing(member, "2027-01-13") for _ in range(2000)]
     await insert_rows(*drawings)
     image_store.images = dict.fromkeys((drawing.image_key for drawing in drawings), bytes(250_000))

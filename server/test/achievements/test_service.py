@@ -4,11 +4,10 @@ import pytest
 
 from sketchtally.achievements.service import list_achievements
 from sketchtally.core.dates import list_month_weekdays
-from test.challenges.helpers import create_challenge, post_to_challenges
-from test.drawings.helpers import post_drawing
-from test.feed.helpers import build_drawing
-from test.streaks.helpers import credit_dates, delete_drawing, post_on_dates
-from test.streaks.reference import ONE_DAY, list_days
+from test.support.api.challenges import create_challenge, post_to_challenges
+from test.support.api.drawings import delete_drawing, post_drawing, post_on_dates
+from test.support.dates import ONE_DAY, list_days
+from test.support.rows import build_drawing, insert_theme_posts
 
 TODAY = date(2027, 1, 13)
 
@@ -41,14 +40,16 @@ async def test_achievement_remains_after_its_drawing_is_deleted(session, member,
     [(6, []), (7, ["streak_7"]), (29, ["streak_7"]), (30, ["streak_7", "streak_30"])],
 )
 async def test_streak_achievements_at_their_targets(session, member, streak, expected_codes):
-    await credit_dates(session, member, list_days(TODAY - ONE_DAY * (streak - 1), TODAY - ONE_DAY))
+    await insert_theme_posts(
+        session, member, list_days(TODAY - ONE_DAY * (streak - 1), TODAY - ONE_DAY)
+    )
 
     assert list_earned_codes(await post_drawing(member)) == ["first_drawing", *expected_codes]
 
 
 async def test_month_complete_is_earned_with_the_last_weekday(session, member, clock):
     weekdays = list_month_weekdays(date(2027, 1, 1))
-    await credit_dates(session, member, weekdays[:-2])
+    await insert_theme_posts(session, member, weekdays[:-2])
 
     drawings = await post_on_dates(member, clock, weekdays[-2:])
 

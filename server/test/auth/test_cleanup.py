@@ -8,7 +8,7 @@ from sketchtally.auth.cleanup import delete_expired_auth_rows
 from sketchtally.models.auth_session import AuthSession
 from sketchtally.models.rate_limit_counter import RateLimitCounter
 from sketchtally.models.sign_in_code import SignInCode
-from test.auth.helpers import request_code, sign_in
+from test.support.api.auth import request_code, sign_in
 
 MODELS = [SignInCode, RateLimitCounter, AuthSession]
 

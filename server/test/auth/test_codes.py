@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sketchtally.models.rate_limit_counter import RateLimitCounter
 from sketchtally.models.sign_in_code import SignInCode
 from sketchtally.models.user import User
-from test.auth.helpers import (
+from test.support.api.auth import (
     EMAIL,
     build_auth_headers,
     receive_code,
@@ -15,6 +15,7 @@ from test.auth.helpers import (
     sign_in,
     verify_code,
 )
+from test.support.api.responses import get_error
 
 
 async def test_first_sign_in_creates_an_account_without_a_handle(client, mailer):
@@ -77,7 +78,7 @@ async def test_code_of_another_address_is_refused(client, mailer):
 
     response = await verify_code(client, other_code)
 
-    assert (response.status_code, response.json()["code"]) == (400, "code_not_valid")
+    assert get_error(response) == (400, "code_not_valid")
 
 
 async def test_code_works_once_even_in_parallel(client, mailer):

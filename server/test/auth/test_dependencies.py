@@ -4,6 +4,7 @@ import pytest
 
 from sketchtally.auth.dependencies import ActiveMember, Admin, Member, OptionalViewer
 from sketchtally.models.user import Role
+from test.support.api.responses import get_error
 
 
 @pytest.fixture(autouse=True)
@@ -32,7 +33,7 @@ async def test_optional_viewer_is_none_for_a_visitor(client):
 async def test_optional_viewer_refuses_an_invalid_token(client):
     response = await client.get("/test/optional", headers={"Authorization": "Bearer invalid"})
 
-    assert (response.status_code, response.json()["code"]) == (401, "unauthorized")
+    assert get_error(response) == (401, "unauthorized")
 
 
 async def test_authentication_takes_one_statement(member, record_statements):
@@ -48,14 +49,12 @@ async def test_member_route_requires_a_handle(create_member):
 
     response = await user.client.get("/test/member")
 
-    assert (response.status_code, response.json()["code"]) == (403, "handle_required")
+    assert get_error(response) == (403, "handle_required")
 
 
-async def test_suspended_member_can_read_but_not_write(create_member, clock):
-    member = await create_member(suspended_at=clock.get_current_time())
-
-    assert (await member.client.get("/test/member")).status_code == 200
-    assert (await member.client.post("/test/write")).json()["code"] == "account_suspended"
+async def test_suspended_member_can_read_but_not_write(suspended_member):
+    assert (await suspended_member.client.get("/test/member")).status_code == 200
+    assert (await suspended_member.client.post("/test/write")).json()["code"] == "account_suspended"
 
 
 async def test_admin_route_requires_the_role(member, admin):

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 from pydantic import SecretStr
 
-from test.auth.helpers import build_auth_headers, sign_in
+from test.support.api.auth import build_auth_headers, sign_in, sign_out
 
 
 @pytest.fixture
@@ -13,10 +13,6 @@ async def tokens(client, mailer):
 
 async def refresh_tokens(client, tokens):
     return await client.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})
-
-
-async def sign_out(client, tokens):
-    return await client.post("/auth/signout", json={"refreshToken": tokens["refreshToken"]})
 
 
 async def get_profile_status(client, tokens):

@@ -4,8 +4,8 @@ from datetime import timedelta
 
 import pytest
 
-from test.auth.helpers import receive_code, request_code, sign_in, verify_code
-from test.clients import create_client
+from test.support.api.auth import receive_code, request_code, sign_in, verify_code
+from test.support.clients import create_client
 
 LOCKOUT_DURATION = timedelta(minutes=15)
 
@@ -72,11 +72,11 @@ async def test_one_address_gets_thirty_wrong_codes_a_day(app):
     assert statuses == {400: 30, 429: 5}
 
 
-async def test_one_stranger_cannot_lock_the_owner_out(app, client, mailer):
-    stranger_client = create_client(app, client_ip="192.0.2.1")
-    await send_wrong_codes(stranger_client, 40)
+async def test_another_ip_cannot_lock_the_owner_out(app, client, mailer):
+    other_ip_client = create_client(app, client_ip="192.0.2.1")
+    await send_wrong_codes(other_ip_client, 40)
     for _ in range(40):
-        await request_code(stranger_client)
+        await request_code(other_ip_client)
 
     response = await verify_code(client, await receive_code(client, mailer))
 

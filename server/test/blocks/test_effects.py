@@ -2,16 +2,18 @@
 
 import pytest
 
-from test.community import (
+from test.support.api.community import (
     block_member,
     create_comment,
-    get_drawing,
     like_drawing,
     list_comment_bodies,
     list_notices,
     send_comment,
+    send_like,
     unblock_member,
 )
+from test.support.api.drawings import get_drawing
+from test.support.api.responses import get_error
 
 
 @pytest.fixture(params=["first blocks second", "second blocks first"])
@@ -24,16 +26,16 @@ def create_block(request):
 async def test_drawing_and_its_comments_are_not_found(create_block, member, artist, drawing):
     await create_block(member, artist)
 
-    assert (await member.client.get(f"/drawings/{drawing.id}")).status_code == 404
-    assert (await member.client.get(f"/drawings/{drawing.id}/comments")).status_code == 404
+    assert (await member.client.get(f"/drawings/{drawing['id']}")).status_code == 404
+    assert (await member.client.get(f"/drawings/{drawing['id']}/comments")).status_code == 404
 
 
 async def test_like_is_refused(create_block, member, artist, drawing):
     await create_block(member, artist)
 
-    response = await member.client.post(f"/drawings/{drawing.id}/like")
+    response = await send_like(member, drawing)
 
-    assert (response.status_code, response.json()["code"]) == (403, "member_blocked")
+    assert get_error(response) == (403, "member_blocked")
 
 
 async def test_comment_is_refused(create_block, member, artist, drawing):
@@ -41,7 +43,7 @@ async def test_comment_is_refused(create_block, member, artist, drawing):
 
     response = await send_comment(member, drawing)
 
-    assert (response.status_code, response.json()["code"]) == (403, "member_blocked")
+    assert get_error(response) == (403, "member_blocked")
 
 
 async def test_comments_on_each_others_drawings_are_hidden_from_everyone(

@@ -2,7 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from test.community import block_member, unblock_member
+from test.support.api.community import block_member, unblock_member
+from test.support.api.responses import get_error
 
 
 async def list_blocked_handles(member):
@@ -52,7 +53,7 @@ async def test_handle_is_matched_in_any_letter_case(member, artist):
 async def test_own_handle_is_refused(member):
     response = await member.client.put(f"/users/{member.handle}/block")
 
-    assert (response.status_code, response.json()["code"]) == (422, "self_target_not_allowed")
+    assert get_error(response) == (422, "self_target_not_allowed")
 
 
 @pytest.mark.parametrize("method", ["PUT", "DELETE"])

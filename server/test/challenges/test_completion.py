@@ -4,13 +4,14 @@ import pytest
 from sqlalchemy import select
 
 from sketchtally.models.user_achievement import AchievementCode, UserAchievement
-from test.challenges.helpers import (
+from test.support.api.challenges import (
     create_challenge,
     get_challenge,
     get_progress,
     post_to_challenges,
     update_challenge,
 )
+from test.support.api.drawings import delete_drawing
 
 
 @pytest.fixture
@@ -64,7 +65,7 @@ async def test_completed_challenge_accepts_no_post(member, completed_challenge):
 
 
 async def test_challenge_stays_completed_after_a_drawing_is_deleted(member, completed_challenge):
-    await member.client.delete(f"/drawings/{completed_challenge['firstDrawing']['id']}")
+    await delete_drawing(member, completed_challenge["firstDrawing"])
 
     challenge = await get_challenge(member, completed_challenge)
 

@@ -4,13 +4,14 @@ from sqlalchemy import update
 
 from sketchtally.models.base import ContentStatus
 from sketchtally.models.drawing import Drawing
-from test.challenges.helpers import (
+from test.support.api.challenges import (
     create_challenge,
     get_challenge,
     get_progress,
     post_to_challenges,
     update_challenge,
 )
+from test.support.api.drawings import delete_drawing
 
 
 async def test_count_challenge_counts_every_drawing(member):
@@ -45,7 +46,7 @@ async def test_deleted_drawing_stops_counting(member):
     challenge = await create_challenge(member)
     drawing = (await post_to_challenges(member, challenge)).json()
 
-    await member.client.delete(f"/drawings/{drawing['id']}")
+    await delete_drawing(member, drawing)
 
     assert await get_challenge(member, challenge) == challenge
 

@@ -2,13 +2,14 @@ from datetime import timedelta
 
 import pytest
 
-from test.challenges.helpers import (
+from test.support.api.challenges import (
     CHALLENGE_FIELDS,
     create_challenge,
     get_challenge,
     post_to_challenges,
     update_challenge,
 )
+from test.support.api.responses import get_error
 
 DAILY_WEEK = {"type": "daily", "target": 7, "startDate": "2027-01-11", "endDate": "2027-01-17"}
 
@@ -69,7 +70,7 @@ async def test_boundary_value_is_accepted(member, fields):
 async def test_invalid_challenge_is_refused_with_its_cause(member, fields, expected_code):
     response = await member.client.post("/challenges", json=CHALLENGE_FIELDS | fields)
 
-    assert (response.status_code, response.json()["code"]) == (422, expected_code)
+    assert get_error(response) == (422, expected_code)
 
 
 async def test_update_keeps_omitted_fields(member):
@@ -111,7 +112,7 @@ async def test_member_cannot_declare_a_challenge_completed(member):
 
     response = await update_challenge(member, challenge, status="completed")
 
-    assert (response.status_code, response.json()["code"]) == (409, "challenge_status_not_allowed")
+    assert get_error(response) == (409, "challenge_status_not_allowed")
 
 
 async def test_deleting_a_challenge_keeps_its_drawings(member):

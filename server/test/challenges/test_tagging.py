@@ -1,6 +1,6 @@
 import pytest
 
-from test.challenges.helpers import (
+from test.support.api.challenges import (
     create_challenge,
     get_progress,
     post_to_challenges,

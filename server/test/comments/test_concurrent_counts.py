@@ -4,18 +4,20 @@ import asyncio
 from random import Random
 
 import pytest
-from sqlalchemy import func, select
 
 from sketchtally.models.like import Like
-from test.community import (
+from test.support.api.community import (
     block_member,
     create_comment,
-    get_drawing,
+    delete_comment,
     like_drawing,
     list_comment_bodies,
     send_comment,
+    send_like,
     unlike_drawing,
 )
+from test.support.api.drawings import get_drawing
+from test.support.rows import count_rows
 
 
 @pytest.mark.parametrize("seed", range(3))
@@ -25,21 +27,21 @@ async def test_likes_unlikes_comments_and_deletions(
     requests = []
     for _ in range(8):
         member = await create_member()
-        comment_path = f"/comments/{(await create_comment(member, drawing))['id']}"
+        comment = await create_comment(member, drawing)
         requests += [
             like_drawing(member, drawing),
             like_drawing(member, drawing),
             unlike_drawing(member, drawing),
             create_comment(member, drawing),
-            member.client.delete(comment_path),
-            artist.client.delete(comment_path),
+            delete_comment(member, comment),
+            delete_comment(artist, comment),
         ]
     Random(seed).shuffle(requests)
 
     await asyncio.gather(*requests)
 
     counts = await get_drawing(client, drawing)
-    assert counts["likeCount"] == await session.scalar(select(func.count()).select_from(Like))
+    assert counts["likeCount"] == await count_rows(session, Like)
     assert counts["commentCount"] == len(await list_comment_bodies(client, drawing)) == 8
 
 
@@ -67,9 +69,9 @@ async def test_writes_that_race_the_drawings_deletion_succeed_or_are_not_found(
         member = await create_member()
         requests += [
             send_comment(member, drawing),
-            member.client.post(f"/drawings/{drawing.id}/like"),
+            send_like(member, drawing),
         ]
-    requests.insert(4, artist.client.delete(f"/drawings/{drawing.id}"))
+    requests.insert(4, artist.client.delete(f"/drawings/{drawing['id']}"))
 
     responses = await asyncio.gather(*requests)
 

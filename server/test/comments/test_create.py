@@ -1,6 +1,8 @@
 import pytest
 
-from test.community import create_comment, get_drawing, send_comment
+from test.support.api.community import create_comment, send_comment
+from test.support.api.drawings import get_drawing
+from test.support.api.responses import get_error
 
 
 async def test_response_holds_the_comment_and_its_author(member, drawing):
@@ -38,15 +40,13 @@ async def test_body_of_500_code_points_is_accepted(member, drawing):
 async def test_invalid_body_is_refused(member, drawing, body):
     response = await send_comment(member, drawing, body)
 
-    assert (response.status_code, response.json()["code"]) == (422, "validation_failed")
+    assert get_error(response) == (422, "validation_failed")
 
 
-async def test_suspended_member_cannot_comment(create_member, clock, drawing):
-    suspended_member = await create_member(suspended_at=clock.get_current_time())
-
+async def test_suspended_member_cannot_comment(suspended_member, drawing):
     response = await send_comment(suspended_member, drawing)
 
-    assert (response.status_code, response.json()["code"]) == (403, "account_suspended")
+    assert get_error(response) == (403, "account_suspended")
 
 
 async def test_removed_drawing_accepts_no_comment(member, removed_drawing):

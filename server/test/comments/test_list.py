@@ -1,11 +1,11 @@
-from test.community import create_comment, list_comment_bodies
+from test.support.api.community import create_comment, list_comment_bodies
 
 
 async def test_pages_are_oldest_first_even_within_one_instant(client, member, drawing):
     expected_bodies = [str(index) for index in range(23)]
     for body in expected_bodies:
         await create_comment(member, drawing, body)
-    path = f"/drawings/{drawing.id}/comments"
+    path = f"/drawings/{drawing['id']}/comments"
 
     first_page = (await client.get(path)).json()
     last_page = (await client.get(path, params={"cursor": first_page["nextCursor"]})).json()
@@ -15,7 +15,7 @@ async def test_pages_are_oldest_first_even_within_one_instant(client, member, dr
 
 
 async def test_comments_of_a_removed_drawing_are_not_found(member, removed_drawing):
-    response = await member.client.get(f"/drawings/{removed_drawing.id}/comments")
+    response = await member.client.get(f"/drawings/{removed_drawing['id']}/comments")
 
     assert response.status_code == 404
 

@@ -1,6 +1,7 @@
 import pytest
 
 from sketchtally.core.body_limits import MAX_IMAGE_REQUEST_BYTES, MAX_REQUEST_BYTES
+from test.support.api.responses import get_error
 
 CHUNK = b" " * 16_384
 MULTIPART_TYPE = "multipart/form-data; boundary=x"
@@ -32,7 +33,7 @@ async def test_declared_oversized_body_is_refused_unread(
 
     response = await member.client.request(method, path, content=body, headers=headers)
 
-    assert (response.status_code, response.json()["code"]) == (413, code)
+    assert get_error(response) == (413, code)
     assert body.read_byte_count == 0
 
 
@@ -45,5 +46,5 @@ async def test_chunked_body_is_refused_at_the_limit(
         method, path, content=body, headers={"Content-Type": content_type}
     )
 
-    assert (response.status_code, response.json()["code"]) == (413, code)
+    assert get_error(response) == (413, code)
     assert body.read_byte_count == limit

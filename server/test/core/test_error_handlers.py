@@ -1,7 +1,8 @@
 import httpx
 import pytest
 
-from test.clients import BASE_URL
+from test.support.api.responses import get_error
+from test.support.clients import BASE_URL
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -15,7 +16,7 @@ async def test_routing_errors_have_the_api_error_shape(
 ):
     response = await client.request(method, path)
 
-    assert (response.status_code, response.json()["code"]) == (expected_status, expected_code)
+    assert get_error(response) == (expected_status, expected_code)
     assert response.json().keys() == {"code", "message"}
 
 
@@ -38,7 +39,7 @@ async def test_validation_message_quotes_no_code(client):
 async def test_malformed_json_is_a_validation_error(member, body):
     response = await member.client.patch("/me", content=body, headers=JSON_HEADERS)
 
-    assert (response.status_code, response.json()["code"]) == (422, "validation_failed")
+    assert get_error(response) == (422, "validation_failed")
 
 
 async def test_unexpected_error_reveals_no_detail(app):

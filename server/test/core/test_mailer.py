@@ -6,8 +6,9 @@ from aiosmtpd.smtp import AuthResult
 from pydantic import SecretStr
 
 from sketchtally.core.mailer import SmtpMailer
-from test.auth.helpers import EMAIL, request_code, verify_code
-from test.smtp_server import run_smtp_server
+from test.support.api.auth import EMAIL, request_code, verify_code
+from test.support.api.responses import get_error
+from test.support.smtp_server import run_smtp_server
 
 
 @pytest.fixture
@@ -36,7 +37,7 @@ def tls_context(tmp_path, monkeypatch):
 
 
 def assert_mail_unavailable(response):
-    assert (response.status_code, response.json()["code"]) == (503, "mail_unavailable")
+    assert get_error(response) == (503, "mail_unavailable")
 
 
 async def test_mailed_code_signs_in(client, inbox):

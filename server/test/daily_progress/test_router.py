@@ -1,9 +1,9 @@
 from datetime import date
 
 from sketchtally.core.dates import list_month_weekdays
-from test.streaks.helpers import credit_dates, find_day, get_streaks, get_today
-from test.streaks.reference import list_days, list_january_dates
-from test.themes.helpers import build_theme
+from test.support.api.members import find_day, get_streaks, get_today
+from test.support.dates import list_days, list_january_dates
+from test.support.rows import build_theme, insert_theme_posts
 
 
 async def test_today_of_a_new_member(create_member):
@@ -29,15 +29,15 @@ async def test_today_of_a_new_member(create_member):
     }
 
 
-async def test_streak_stands_until_the_unposted_weekday_ends(session, member, clock):
-    await credit_dates(session, member, list_january_dates(11, 12))
+async def test_streak_is_kept_until_the_unposted_weekday_ends(session, member, clock):
+    await insert_theme_posts(session, member, list_january_dates(11, 12))
     clock.set_time("2027-01-13T23:59Z")
 
     assert await get_streaks(member) == (2, 2)
 
 
 async def test_streak_is_zero_after_midnight_without_the_job(session, member, clock):
-    await credit_dates(session, member, list_january_dates(11, 12))
+    await insert_theme_posts(session, member, list_january_dates(11, 12))
     clock.set_time("2027-01-14T00:01Z")
 
     assert await get_streaks(member) == (0, 2)
@@ -48,7 +48,7 @@ async def test_day_with_a_daylight_saving_change_ends_at_local_midnight(
 ):
     clock.set_time("2027-03-28T22:30Z")
     member = await create_member(time_zone="Europe/Berlin")
-    await credit_dates(session, member, [date(2027, 3, 26), date(2027, 3, 28)])
+    await insert_theme_posts(session, member, [date(2027, 3, 26), date(2027, 3, 28)])
 
     today = await get_today(member)
 
@@ -58,7 +58,7 @@ async def test_day_with_a_daylight_saving_change_ends_at_local_midnight(
 
 async def test_streak_run_names_its_last_valid_date(session, member, clock):
     clock.set_time("2027-01-15T12:00Z")
-    await credit_dates(session, member, list_january_dates(14, 15))
+    await insert_theme_posts(session, member, list_january_dates(14, 15))
 
     today = await get_today(member)
 
@@ -75,14 +75,16 @@ async def test_theme_is_that_of_the_members_local_month(create_member, insert_ro
 
 async def test_recent_post_dates_cross_a_month_boundary(session, member, clock):
     clock.set_time("2027-01-01T12:00Z")
-    await credit_dates(session, member, [date(2026, 12, 20), date(2026, 12, 21), date(2027, 1, 1)])
+    await insert_theme_posts(
+        session, member, [date(2026, 12, 20), date(2026, 12, 21), date(2027, 1, 1)]
+    )
 
     assert (await get_today(member))["recentPostDates"] == ["2026-12-21", "2027-01-01"]
 
 
 async def test_member_who_posted_every_weekday_is_eligible(session, member, clock):
     clock.set_time("2027-01-29T12:00Z")
-    await credit_dates(session, member, list_month_weekdays(date(2027, 1, 1)))
+    await insert_theme_posts(session, member, list_month_weekdays(date(2027, 1, 1)))
 
     today = await get_today(member)
 
@@ -92,7 +94,7 @@ async def test_member_who_posted_every_weekday_is_eligible(session, member, cloc
 async def test_today_runs_the_same_statements_for_any_history(
     session, member, other_member, record_statements
 ):
-    await credit_dates(session, member, list_days(date(2025, 1, 1), date(2027, 1, 13)))
+    await insert_theme_posts(session, member, list_days(date(2025, 1, 1), date(2027, 1, 13)))
 
     with record_statements() as long_history_statements:
         await get_today(member)
@@ -104,7 +106,7 @@ async def test_today_runs_the_same_statements_for_any_history(
 
 async def test_calendar_lists_an_earlier_month(session, create_member):
     member = await create_member(joined_on=date(2026, 12, 3))
-    await credit_dates(session, member, [date(2026, 12, 3)])
+    await insert_theme_posts(session, member, [date(2026, 12, 3)])
 
     calendar = (await member.client.get("/me/calendar/2026-12")).json()
 
@@ -118,7 +120,7 @@ async def test_calendar_lists_an_earlier_month(session, create_member):
 
 
 async def test_calendar_omits_the_posts_of_other_members(session, member, other_member):
-    await credit_dates(session, other_member, [date(2026, 12, 3)])
+    await insert_theme_posts(session, other_member, [date(2026, 12, 3)])
 
     calendar = (await member.client.get("/me/calendar/2026-12")).json()
 

@@ -9,7 +9,7 @@ from sketchtally.daily_progress.rules import (
     get_day_states,
     get_eligibility_status,
 )
-from test.streaks.reference import list_january_dates
+from test.support.dates import list_january_dates
 
 JANUARY = date(2027, 1, 1)
 EVERY_WEEKDAY = [day.day for day in list_month_weekdays(JANUARY)]

@@ -1,8 +1,8 @@
 import pytest
 
 from dev.router import create_development_router
-from test.auth.helpers import EMAIL, request_code, verify_code
-from test.clients import create_client
+from test.support.api.auth import EMAIL, request_code, verify_code
+from test.support.clients import create_client
 
 
 @pytest.fixture(autouse=True)

@@ -15,15 +15,17 @@ from sketchtally.media.disk_store import DiskImageStore
 from sketchtally.media.images.workers import convert_image_in_worker
 from sketchtally.models.drawing import Drawing
 from sketchtally.models.theme_post import ThemePost
-from test.drawings.helpers import build_request_options, get_error, post_drawing, send_drawing
+from test.support.api.drawings import build_request_options, post_drawing, send_drawing
+from test.support.api.responses import get_error
+from test.support.rows import count_rows
 
 
-async def test_20_simultaneous_theme_posts_store_one(member, image_store, count_rows):
+async def test_20_simultaneous_theme_posts_store_one(member, image_store, session):
     responses = await asyncio.gather(
         *(send_drawing(member, clientUploadId=f"upload-{index}") for index in range(20))
     )
     assert Counter(response.status_code for response in responses) == {201: 1, 409: 19}
-    assert (await count_rows(Drawing), await count_rows(ThemePost)) == (1, 1)
+    assert (await count_rows(session, Drawing), await count_rows(session, ThemePost)) == (1, 1)
     assert len(image_store.images) == 2
 
 
@@ -35,10 +37,10 @@ async def test_post_can_be_repeated_after_store_failure(member, image_store):
     assert (await send_drawing(member, clientUploadId="upload-1")).status_code == 201
 
 
-async def test_store_that_fills_between_two_writes_keeps_nothing(member, image_store, count_rows):
+async def test_store_that_fills_between_two_writes_keeps_nothing(member, image_store, session):
     image_store.max_image_count = 1
     assert get_error(await send_drawing(member)) == (503, "service_unavailable")
-    assert (await count_rows(Drawing), image_store.images) == (0, {})
+    assert (await count_rows(session, Drawing), image_store.images) == (0, {})
 
 
 async def test_deletion_succeeds_while_store_fails(member, image_store):
@@ -73,9 +75,9 @@ async def killed_upload(member, settings, clock, tmp_path):
     assert process.returncode == -signal.SIGKILL
 
 
-async def test_post_can_be_repeated_after_server_is_killed(killed_upload, member, count_rows):
+async def test_post_can_be_repeated_after_server_is_killed(killed_upload, member, session):
     assert (await send_drawing(member, clientUploadId="upload-1")).status_code == 201
-    assert await count_rows(Drawing) == 1
+    assert await count_rows(session, Drawing) == 1
 
 
 async def test_job_deletes_files_of_killed_server(killed_upload, session, clock, tmp_path):

@@ -1,17 +1,18 @@
 import pytest
 
 from sketchtally.core.body_limits import MAX_IMAGE_BYTES
-from test.drawings.helpers import SMALL_JPEG, get_error, post_drawing, send_drawing
-from test.media.image_files import (
+from test.support.api.drawings import SMALL_JPEG, post_drawing, send_drawing
+from test.support.api.responses import get_error
+from test.support.image_files import (
     METADATA_MARKER,
     build_jpeg_with_location,
     decode_image,
-    read_fixture,
+    read_heic_file,
 )
 
 
 async def test_heic_named_as_jpeg_is_served_as_jpeg(member, client):
-    drawing = await post_drawing(member, image=read_fixture("srgb.heic"))
+    drawing = await post_drawing(member, image=read_heic_file("srgb.heic"))
     for key in (drawing["imageKey"], drawing["thumbnailKey"]):
         assert decode_image((await client.get(f"/media/{key}")).content).format == "JPEG"
 

@@ -1,25 +1,31 @@
 import asyncio
 from collections import Counter
 
-from sketchtally.models.challenge import ChallengeDrawing, ChallengeStatus
+from sketchtally.models.challenge import ChallengeDrawing
 from sketchtally.models.drawing import Drawing
-from test.drawings.helpers import post_drawing, send_drawing
+from test.support.api.challenges import create_challenge
+from test.support.api.drawings import post_drawing, send_drawing
+from test.support.rows import count_rows
 
 
-async def test_repeats_after_lost_response_create_nothing(
-    member, insert_challenge, count_rows, image_store
-):
-    fields = {"clientUploadId": "upload-1", "challengeIds": [await insert_challenge()]}
+async def test_repeats_after_lost_response_create_nothing(member, session, image_store):
+    fields = {
+        "clientUploadId": "upload-1",
+        "challengeIds": [(await create_challenge(member))["id"]],
+    }
     statuses = [(await send_drawing(member, **fields)).status_code for _ in range(3)]
     assert statuses == [201, 200, 200]
-    assert (await count_rows(Drawing), await count_rows(ChallengeDrawing)) == (1, 1)
+    assert (await count_rows(session, Drawing), await count_rows(session, ChallengeDrawing)) == (
+        1,
+        1,
+    )
     assert len(image_store.images) == 2
 
 
-async def test_repeat_returns_first_response(member, insert_challenge, clock):
+async def test_repeat_returns_first_response(member, clock):
     challenge_ids = [
-        await insert_challenge(target=1),
-        await insert_challenge(status=ChallengeStatus.PAUSED),
+        (await create_challenge(member, target=1))["id"],
+        (await create_challenge(member, status="paused"))["id"],
     ]
     fields = {"clientUploadId": "upload-1", "challengeIds": challenge_ids}
     drawing = await post_drawing(member, **fields)

@@ -2,8 +2,10 @@ import pytest
 
 from sketchtally.models.base import ContentStatus
 from sketchtally.models.like import Like
-from test.feed.helpers import build_drawing, get_page, list_titles
-from test.themes.helpers import build_theme
+from test.support.api.community import block_member
+from test.support.api.drawings import list_titles
+from test.support.api.responses import get_json
+from test.support.rows import build_drawing, build_theme
 
 FILTERS = ["today", "month", "all"]
 
@@ -79,7 +81,7 @@ async def test_block_hides_each_members_drawings_from_the_other(
         build_drawing(member, title="Blocker"), build_drawing(other_member, title="Blocked")
     )
 
-    await member.client.put(f"/users/{other_member.handle}/block")
+    await block_member(member, other_member)
 
     assert await list_titles(member.client, "/feed", filter=feed_filter) == ["Blocker"]
     assert await list_titles(other_member.client, "/feed", filter=feed_filter) == ["Blocked"]
@@ -92,7 +94,7 @@ async def test_is_liked_is_specific_to_the_viewer(client, member, other_member, 
     await insert_rows(drawing, like)
 
     pages = [
-        await get_page(viewer, "/feed") for viewer in (member.client, other_member.client, client)
+        await get_json(viewer, "/feed") for viewer in (member.client, other_member.client, client)
     ]
 
     assert [page["items"][0]["isLiked"] for page in pages] == [True, False, False]
@@ -101,7 +103,7 @@ async def test_is_liked_is_specific_to_the_viewer(client, member, other_member, 
 async def test_drawing_names_its_artist_and_theme(client, member, insert_rows):
     await insert_rows(build_theme("2027-01", title="Things that grow"), build_drawing(member))
 
-    [drawing] = (await get_page(client, "/feed"))["items"]
+    [drawing] = (await get_json(client, "/feed"))["items"]
 
     assert drawing["artist"] == {"id": str(member.id), "handle": member.handle, "avatarUrl": None}
     assert drawing["themeTitle"] == "Things that grow"

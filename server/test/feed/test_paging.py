@@ -2,7 +2,8 @@
 
 import pytest
 
-from test.feed.helpers import build_drawing, get_page, list_pages
+from test.support.api.responses import get_json, list_pages
+from test.support.rows import build_drawing
 
 for_each_list = pytest.mark.parametrize(
     ("path", "parameters"),
@@ -11,14 +12,9 @@ for_each_list = pytest.mark.parametrize(
         ("/feed", {"filter": "month"}),
         ("/feed", {"filter": "all"}),
         ("/themes/2027-01/drawings", {}),
-        ("/users/ink/drawings", {}),
+        ("/users/artist/drawings", {}),
     ],
 )
-
-
-@pytest.fixture
-async def artist(create_member):
-    return await create_member(handle="ink")
 
 
 @for_each_list
@@ -52,13 +48,13 @@ async def test_next_page_is_stable_after_an_insertion_and_a_deletion(
     ]
     oldest_drawing, cursor_drawing = drawings[:2]
     await insert_rows(*drawings)
-    first_page = await get_page(client, path, **parameters)
+    first_page = await get_json(client, path, **parameters)
 
     await insert_rows(*(build_drawing(artist, created_at="2027-01-13T11:00Z") for _ in range(3)))
     await session.delete(cursor_drawing)
     await session.commit()
 
-    next_page = await get_page(client, path, **parameters, cursor=first_page["nextCursor"])
+    next_page = await get_json(client, path, **parameters, cursor=first_page["nextCursor"])
     assert [drawing["id"] for drawing in next_page["items"]] == [str(oldest_drawing.id)]
 
 

@@ -1,7 +1,8 @@
 from datetime import timedelta
 
-from test.challenges.helpers import create_challenge, post_to_challenges
-from test.feed.helpers import list_pages, list_titles
+from test.support.api.challenges import create_challenge, post_to_challenges
+from test.support.api.drawings import list_titles
+from test.support.api.responses import list_pages
 
 
 async def test_grid_holds_only_the_challenges_drawings(member):

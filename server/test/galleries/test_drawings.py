@@ -1,7 +1,10 @@
 import pytest
 
 from sketchtally.models.base import ContentStatus
-from test.feed.helpers import build_drawing, get_page, list_titles
+from test.support.api.community import block_member
+from test.support.api.drawings import list_titles
+from test.support.api.responses import get_json
+from test.support.rows import build_drawing
 
 
 @pytest.fixture
@@ -35,7 +38,7 @@ async def test_only_the_owner_receives_a_removed_drawing(
 ):
     await insert_rows(build_drawing(member, status=ContentStatus.REMOVED))
 
-    [drawing] = (await get_page(member.client, path))["items"]
+    [drawing] = (await get_json(member.client, path))["items"]
 
     assert drawing["status"] == "removed"
     assert await list_titles(other_member.client, path) == []
@@ -45,7 +48,7 @@ async def test_only_the_owner_receives_a_removed_drawing(
 async def test_block_empties_both_galleries(member, other_member, insert_rows, path):
     await insert_rows(build_drawing(member), build_drawing(other_member))
 
-    await member.client.put(f"/users/{other_member.handle}/block")
+    await block_member(member, other_member)
 
     assert await list_titles(other_member.client, path) == []
     assert await list_titles(member.client, f"/users/{other_member.handle}/drawings") == []
@@ -58,6 +61,6 @@ async def test_statement_count_is_fixed(
     await insert_rows(*(build_drawing(member) for _ in range(drawing_count)))
 
     with record_statements() as statements:
-        await get_page(client, path)
+        await get_json(client, path)
 
     assert len(statements) == 2

@@ -4,13 +4,14 @@ import pytest
 
 from sketchtally.core.dates import list_month_weekdays
 from sketchtally.models.base import ContentStatus
-from test.feed.helpers import build_drawing
+from test.support.api.community import block_member
+from test.support.api.drawings import post_on_dates
+from test.support.api.responses import get_error, get_json
+from test.support.rows import build_drawing
 
 
 async def get_gallery(client, artist):
-    response = await client.get(f"/users/{artist.handle}")
-    assert response.status_code == 200, response.text
-    return response.json()
+    return await get_json(client, f"/users/{artist.handle}")
 
 
 async def test_new_members_gallery_has_only_public_fields(client, create_member):
@@ -46,7 +47,7 @@ async def test_handle_matches_in_any_letter_case(client, create_member):
 async def test_unknown_handle_is_not_found(client, path):
     response = await client.get(path)
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 async def test_totals_count_only_the_members_visible_drawings(member, other_member, insert_rows):
@@ -67,10 +68,10 @@ async def test_totals_count_only_the_members_visible_drawings(member, other_memb
     [("2027-01-13T23:59-06:00", 2), ("2027-01-14T00:01-06:00", 0)],
 )
 async def test_streak_ends_with_the_artists_day_before_the_job_runs(
-    client, create_member, clock, add_theme_posts, current_time, expected_streak
+    client, create_member, clock, current_time, expected_streak
 ):
     artist = await create_member(time_zone="America/Chicago")
-    await add_theme_posts(artist, "2027-01-11", "2027-01-12")
+    await post_on_dates(artist, clock, ["2027-01-11", "2027-01-12"])
     clock.set_time(current_time)
 
     stats = (await get_gallery(client, artist))["stats"]
@@ -78,14 +79,14 @@ async def test_streak_ends_with_the_artists_day_before_the_job_runs(
     assert (stats["currentStreak"], stats["bestStreak"]) == (expected_streak, 2)
 
 
-async def test_completed_month_is_counted(client, member, add_theme_posts):
-    await add_theme_posts(member, *list_month_weekdays(date(2026, 12, 1)))
+async def test_completed_month_is_counted(client, member, clock):
+    await post_on_dates(member, clock, list_month_weekdays(date(2026, 12, 1)))
 
     assert (await get_gallery(client, member))["stats"]["completedMonthCount"] == 1
 
 
-async def test_only_earned_achievements_are_listed(client, member, add_theme_posts):
-    await add_theme_posts(member, "2027-01-13")
+async def test_only_earned_achievements_are_listed(client, member, clock):
+    await post_on_dates(member, clock, ["2027-01-13"])
 
     achievements = (await get_gallery(client, member))["achievements"]
 
@@ -93,17 +94,15 @@ async def test_only_earned_achievements_are_listed(client, member, add_theme_pos
 
 
 async def test_block_is_reported_only_to_the_blocker(member, other_member):
-    await member.client.put(f"/users/{other_member.handle}/block")
+    await block_member(member, other_member)
 
     assert (await get_gallery(member.client, other_member))["isBlocked"] is True
     assert (await get_gallery(other_member.client, member))["isBlocked"] is False
 
 
 @pytest.mark.parametrize("post_count", [1, 23])
-async def test_statement_count_is_fixed(
-    member, other_member, add_theme_posts, record_statements, post_count
-):
-    await add_theme_posts(other_member, *list_month_weekdays(date(2026, 12, 1))[:post_count])
+async def test_statement_count_is_fixed(member, other_member, clock, record_statements, post_count):
+    await post_on_dates(other_member, clock, list_month_weekdays(date(2026, 12, 1))[:post_count])
 
     with record_statements() as statements:
         await get_gallery(member.client, other_member)

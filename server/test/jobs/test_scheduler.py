@@ -6,8 +6,8 @@ from sketchtally.jobs.scheduler import create_scheduler
 from sketchtally.models.auth_session import AuthSession
 from sketchtally.models.pending_image_deletion import PendingImageDeletion
 from sketchtally.models.streak_state import StreakState
-from test.streaks.helpers import credit_dates
-from test.streaks.reference import list_january_dates
+from test.support.dates import list_january_dates
+from test.support.rows import insert_theme_posts
 
 
 async def run_scheduled_jobs(app):
@@ -26,7 +26,7 @@ def test_jobs_fire_on_the_next_quarter_hour(app):
 
 
 async def test_jobs_reset_an_expired_streak(app, session, member):
-    await credit_dates(session, member, list_january_dates(11))
+    await insert_theme_posts(session, member, list_january_dates(11))
 
     await run_scheduled_jobs(app)
 

@@ -2,7 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from test.community import get_drawing, like_drawing, unlike_drawing
+from test.support.api.community import like_drawing, send_like, unlike_drawing
+from test.support.api.drawings import get_drawing
 
 
 async def test_like_increments_the_count(member, drawing):
@@ -35,7 +36,7 @@ async def test_is_liked_is_true_only_for_the_member_who_liked(member, other_memb
 
 
 async def test_visitor_cannot_like(client, drawing):
-    response = await client.post(f"/drawings/{drawing.id}/like")
+    response = await client.post(f"/drawings/{drawing['id']}/like")
 
     assert response.status_code == 401
     assert (await get_drawing(client, drawing))["likeCount"] == 0
@@ -49,6 +50,6 @@ async def test_unknown_drawing_is_not_found(member, method):
 
 
 async def test_removed_drawing_cannot_be_liked(member, removed_drawing):
-    response = await member.client.post(f"/drawings/{removed_drawing.id}/like")
+    response = await send_like(member, removed_drawing)
 
     assert response.status_code == 404

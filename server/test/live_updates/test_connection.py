@@ -5,9 +5,9 @@ from sqlalchemy import text
 
 from sketchtally.auth.sessions import end_all_auth_sessions
 from sketchtally.live_updates.listener import LISTENER_APPLICATION_NAME
-from test.auth.helpers import sign_in
-from test.community import like_drawing
 from test.live_updates.helpers import receive_close_code, receive_events, receive_message
+from test.support.api.auth import sign_in, sign_out
+from test.support.api.community import like_drawing
 
 
 async def terminate_listener_connection(session):
@@ -43,7 +43,7 @@ async def test_sign_out_closes_with_4401(open_socket, client, mailer):
     await websocket.send(json.dumps({"accessToken": tokens["accessToken"]}))
     await receive_message(websocket)
 
-    await client.post("/auth/signout", json={"refreshToken": tokens["refreshToken"]})
+    await sign_out(client, tokens)
 
     assert await receive_close_code(websocket) == 4401
 

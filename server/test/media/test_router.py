@@ -1,6 +1,7 @@
 import pytest
 
 from sketchtally.media.keys import generate_image_key
+from test.support.api.responses import get_error
 
 
 async def test_stored_image_is_served_as_cacheable_jpeg(client, image_store):
@@ -14,7 +15,7 @@ async def test_stored_image_is_served_as_cacheable_jpeg(client, image_store):
 
 async def test_absent_image_is_not_found(client):
     response = await client.get(f"/media/{generate_image_key()}")
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 @pytest.mark.parametrize("key", ["settings.env", f"{'a' * 32}.jpg.partial"])
@@ -26,4 +27,4 @@ async def test_malformed_key_is_not_read_from_store(client, image_store, key):
 async def test_failing_store_is_service_unavailable(client, image_store):
     image_store.is_failing = True
     response = await client.get(f"/media/{generate_image_key()}")
-    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
+    assert get_error(response) == (503, "service_unavailable")

@@ -9,7 +9,7 @@ import pytest
 from sketchtally.media.disk_store import DiskImageStore
 from sketchtally.media.s3_store import S3ImageStore
 from sketchtally.media.store import ImageStoreError
-from test.fake_image_store import FakeImageStore
+from test.support.fake_image_store import FakeImageStore
 
 STORE_TYPES = ["fake", "disk", "s3"] if "TEST_S3_ENDPOINT" in os.environ else ["fake", "disk"]
 

@@ -3,7 +3,7 @@ from datetime import timedelta
 from io import BytesIO
 
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from sketchtally.core.database import open_transaction
 from sketchtally.media.deletions import (
@@ -14,7 +14,8 @@ from sketchtally.media.deletions import (
 )
 from sketchtally.media.uploads import UNCOMMITTED_IMAGE_LIFETIME, rotate_image_key, store_image
 from sketchtally.models.pending_image_deletion import PendingImageDeletion
-from test.media.image_files import build_jpeg
+from test.support.image_files import build_jpeg
+from test.support.rows import count_rows
 
 
 @pytest.fixture
@@ -85,7 +86,7 @@ async def test_deletion_leaves_no_file_and_no_pending_row(session, image_store, 
     image_store.images = {f"{index}.jpg": b"content" for index in range(40_000)}
     await delete_images([*image_store.images, None])
     assert image_store.images == {}
-    assert await session.scalar(select(func.count()).select_from(PendingImageDeletion)) == 0
+    assert await count_rows(session, PendingImageDeletion) == 0
 
 
 async def test_deletion_waits_for_commit(session, image_store, current_time, run_deletion_job):

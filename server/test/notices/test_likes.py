@@ -2,8 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from test.community import block_member, like_drawing, list_notices, unlike_drawing
-from test.feed.helpers import build_drawing
+from test.support.api.community import block_member, like_drawing, list_notices, unlike_drawing
+from test.support.api.drawings import post_drawing
 
 
 @pytest.fixture
@@ -25,15 +25,14 @@ async def test_likes_of_a_drawing_form_one_notice_that_names_the_latest(artist, 
     assert await list_actors(artist) == [("third", 2)]
 
 
-async def test_each_drawing_has_its_own_notice(insert_rows, member, artist, drawing):
-    second_drawing = build_drawing(artist)
-    await insert_rows(second_drawing)
+async def test_each_drawing_has_its_own_notice(member, artist, drawing):
+    second_drawing = await post_drawing(artist, "2027-01-12")
 
     await like_drawing(member, drawing)
     await like_drawing(member, second_drawing)
 
     drawing_ids = {notice["drawing"]["id"] for notice in await list_notices(artist)}
-    assert drawing_ids == {str(drawing.id), str(second_drawing.id)}
+    assert drawing_ids == {drawing["id"], second_drawing["id"]}
 
 
 async def test_own_like_is_left_out(clock, artist, drawing, likers):

@@ -3,7 +3,7 @@ from datetime import date, timedelta
 import pytest
 
 from sketchtally.models.notice import Notice, NoticeType
-from test.community import (
+from test.support.api.community import (
     block_member,
     create_comment,
     get_notice_summary,

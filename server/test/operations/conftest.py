@@ -1,7 +1,7 @@
 import pytest
 
-from test.server_process import build_production_environment
-from test.smtp_server import run_smtp_server
+from test.support.server_process import build_production_environment
+from test.support.smtp_server import run_smtp_server
 
 
 @pytest.fixture

@@ -6,8 +6,9 @@ from sqlalchemy import text
 from sketchtally.core.dependencies import DatabaseSession
 from sketchtally.main import create_app
 from sketchtally.users.service import lock_user
-from test.clients import create_client
-from test.drawings.helpers import send_drawing
+from test.support.api.drawings import send_drawing
+from test.support.api.responses import get_error
+from test.support.clients import create_client
 
 GET_BACKEND_PID = text("SELECT pg_backend_pid()")
 
@@ -24,7 +25,7 @@ async def get_pooled_backend_pid(app):
         return await connection.scalar(GET_BACKEND_PID)
 
 
-async def test_dropped_idle_connection_is_replaced_unnoticed(app, member, session):
+async def test_dropped_idle_connection_is_replaced_without_an_error(app, member, session):
     await terminate_backend(session, await get_pooled_backend_pid(app))
 
     assert (await member.client.get("/me")).status_code == 200
@@ -60,7 +61,7 @@ async def test_failed_commit_is_never_reported_as_a_success(app, client, session
 
     response = await client.post("/test/write")
 
-    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
+    assert get_error(response) == (503, "service_unavailable")
 
 
 async def test_health_reports_an_unreachable_database(settings, clock, mailer, image_store):
@@ -71,4 +72,4 @@ async def test_health_reports_an_unreachable_database(settings, clock, mailer, i
 
         response = await client.get("/health")
 
-    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
+    assert get_error(response) == (503, "service_unavailable")

@@ -1,7 +1,7 @@
 import re
 
-from test.auth.helpers import EMAIL, build_auth_headers, request_code, sign_in
-from test.server_process import run_server_process
+from test.support.api.auth import EMAIL, build_auth_headers, request_code, sign_in
+from test.support.server_process import run_server_process
 
 
 async def test_log_lines_carry_the_request_id(environment, inbox, tmp_path):

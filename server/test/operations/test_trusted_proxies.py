@@ -1,7 +1,7 @@
 import pytest
 
-from test.auth.helpers import request_code
-from test.server_process import run_server_process
+from test.support.api.auth import request_code
+from test.support.server_process import run_server_process
 
 
 @pytest.mark.parametrize(("trusted_proxies", "expected_status"), [("", 429), ("127.0.0.1", 204)])

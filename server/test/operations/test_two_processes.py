@@ -6,9 +6,9 @@ import json
 import pytest
 from websockets.asyncio.client import connect
 
-from test.auth.helpers import build_auth_headers, receive_code, verify_code
-from test.drawings.helpers import post_drawing
-from test.server_process import run_server_process
+from test.support.api.auth import build_auth_headers, receive_code, sign_out, verify_code
+from test.support.api.drawings import post_drawing
+from test.support.server_process import run_server_process
 
 
 @pytest.fixture
@@ -26,7 +26,7 @@ async def test_codes_and_sessions_are_shared(clients, inbox):
     headers = build_auth_headers(tokens)
     assert (await first_client.get("/me", headers=headers)).status_code == 200
 
-    await second_client.post("/auth/signout", json={"refreshToken": tokens["refreshToken"]})
+    await sign_out(second_client, tokens)
 
     assert (await first_client.get("/me", headers=headers)).status_code == 401
 

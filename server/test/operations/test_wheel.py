@@ -11,9 +11,9 @@ from pathlib import Path
 import pytest
 
 from dev.database import create_temporary_database
-from test.auth.helpers import build_auth_headers, sign_in
-from test.drawings.helpers import build_request_options
-from test.server_process import run_server_process
+from test.support.api.auth import build_auth_headers, sign_in
+from test.support.api.drawings import build_request_options
+from test.support.server_process import build_script_command, run_server_process
 
 PROJECT_DIRECTORY = Path(__file__).parents[2]
 
@@ -31,7 +31,7 @@ def wheel_path(tmp_path_factory):
 
 
 @pytest.fixture
-def command_path(wheel_path, tmp_path):
+def python_path(wheel_path, tmp_path):
     """Install the wheel in a new virtual environment that reuses this one's dependencies."""
     environment_directory = tmp_path / "venv"
     venv.create(environment_directory, symlinks=True)
@@ -41,18 +41,22 @@ def command_path(wheel_path, tmp_path):
     # of the checkout stays unreachable.
     [site_packages] = environment_directory.glob("lib/*/site-packages")
     (site_packages / "dependencies.pth").write_text(sysconfig.get_path("purelib"))
-    return environment_directory / "bin" / "sketchtally"
+    return environment_directory / "bin" / "python"
 
 
 @pytest.fixture
-async def installed_server(command_path, environment, tmp_path):
+async def installed_server(python_path, environment, tmp_path):
     async with create_temporary_database(is_migrated=False) as database_url:
         environment["DATABASE_URL"] = database_url
         await asyncio.to_thread(
-            subprocess.run, [command_path, "migrate"], env=environment, cwd=tmp_path, check=True
+            subprocess.run,
+            [*build_script_command("sketchtally", python_path), "migrate"],
+            env=environment,
+            cwd=tmp_path,
+            check=True,
         )
         async with run_server_process(
-            environment, working_directory=tmp_path, command_path=command_path
+            environment, working_directory=tmp_path, python_path=python_path
         ) as server:
             yield server
 

@@ -3,7 +3,7 @@ from datetime import date
 import pytest
 
 from sketchtally.core.dates import list_month_weekdays
-from test.streaks.helpers import credit_dates
+from test.support.rows import insert_theme_posts
 
 
 @pytest.fixture
@@ -12,7 +12,7 @@ def create_eligible_member(create_member, session):
 
     async def create_eligible_member(**columns):
         member = await create_member(**columns)
-        await credit_dates(session, member, list_month_weekdays(date(2026, 12, 1)))
+        await insert_theme_posts(session, member, list_month_weekdays(date(2026, 12, 1)))
         return member
 
     return create_eligible_member

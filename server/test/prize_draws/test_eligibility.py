@@ -3,8 +3,8 @@ from datetime import date
 import pytest
 
 from sketchtally.core.dates import list_month_days
-from test.feed.helpers import build_drawing, list_pages
-from test.streaks.helpers import credit_dates
+from test.support.api.responses import list_pages
+from test.support.rows import build_drawing, insert_theme_posts
 
 PATH = "/admin/draws/2026-12/eligible-members"
 
@@ -14,7 +14,7 @@ async def test_members_who_posted_every_weekday_are_counted(eligible_members, ge
 
 
 async def test_weekend_posts_do_not_replace_a_missed_weekday(member, admin, session, get_draw):
-    await credit_dates(session, member, list_month_days(date(2026, 12, 1))[1:])
+    await insert_theme_posts(session, member, list_month_days(date(2026, 12, 1))[1:])
 
     assert (await get_draw())["eligibleCount"] == 0
     assert await list_pages(admin.client, PATH) == [[]]

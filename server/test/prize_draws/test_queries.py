@@ -1,8 +1,8 @@
 from datetime import date
 
-from test.feed.helpers import list_pages
-from test.streaks.helpers import credit_dates
-from test.themes.helpers import build_theme
+from test.support.api.members import delete_account
+from test.support.api.responses import list_pages
+from test.support.rows import build_theme, insert_theme_posts
 
 
 async def get_overview(member):
@@ -12,7 +12,7 @@ async def get_overview(member):
 async def test_months_since_the_first_post_are_listed_with_their_state(
     create_eligible_member, member, admin, session, run_draw
 ):
-    await credit_dates(session, member, [date(2026, 11, 30)])
+    await insert_theme_posts(session, member, [date(2026, 11, 30)])
     await create_eligible_member()
     await run_draw()
 
@@ -32,7 +32,7 @@ async def test_community_without_posts_lists_the_current_month(admin):
 
 
 async def test_months_are_paged(member, admin, session):
-    await credit_dates(session, member, [date(2025, 2, 3)])
+    await insert_theme_posts(session, member, [date(2025, 2, 3)])
 
     pages = await list_pages(admin.client, "/admin/draws")
 
@@ -68,7 +68,7 @@ async def test_deleted_winner_becomes_anonymous(create_eligible_member, member, 
     winner = await create_eligible_member()
     await run_draw()
 
-    await winner.client.delete("/me", params={"handle": winner.handle})
+    await delete_account(winner)
 
     assert (await get_draw())["winners"] == [
         {"id": str(winner.id), "handle": None, "email": None, "avatarUrl": None}

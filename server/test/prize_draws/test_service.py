@@ -2,14 +2,16 @@ import asyncio
 
 import pytest
 
-from test.drawings.helpers import get_error, send_drawing
+from test.support.api.community import list_notices
+from test.support.api.drawings import send_drawing
+from test.support.api.responses import get_error
 
 
 async def list_notified_ids(members):
     return [
         str(member.id)
         for member in members
-        for notice in (await member.client.get("/me/notices")).json()["items"]
+        for notice in await list_notices(member)
         if notice["type"] == "prize_draw_won"
     ]
 

@@ -1,17 +1,12 @@
 import json
 
-from test.media.image_files import (
+from test.support.api.members import get_profile, upload_avatar
+from test.support.image_files import (
     METADATA_MARKER,
     build_jpeg,
     build_jpeg_with_location,
     decode_image,
 )
-
-
-async def upload_avatar(member, content, **fields):
-    return await member.client.put(
-        "/me/avatar", files={"image": ("avatar.jpg", content)}, data=fields
-    )
 
 
 async def test_avatar_is_cropped_and_served_to_visitors(member, client):
@@ -43,7 +38,7 @@ async def test_unreadable_image_keeps_the_current_avatar(member):
     response = await upload_avatar(member, b"not an image")
 
     assert response.json()["code"] == "image_not_readable"
-    assert (await member.client.get("/me")).json() == profile
+    assert await get_profile(member) == profile
 
 
 async def test_deleting_the_avatar_deletes_its_file(member, image_store):

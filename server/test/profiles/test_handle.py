@@ -4,6 +4,8 @@ from datetime import date
 import pytest
 
 from sketchtally.models.user import User
+from test.support.api.members import get_profile
+from test.support.api.responses import get_error
 
 
 @pytest.fixture
@@ -18,7 +20,7 @@ async def choose_handle(user, handle, time_zone="Europe/Berlin"):
 async def test_handle_is_trimmed_and_keeps_its_letter_case(new_user):
     await choose_handle(new_user, " Ink_1 ")
 
-    profile = (await new_user.client.get("/me")).json()
+    profile = await get_profile(new_user)
     assert (profile["handle"], profile["timeZone"]) == ("Ink_1", "Europe/Berlin")
 
 
@@ -33,7 +35,7 @@ async def test_handle_is_taken_in_any_letter_case(new_user, create_member):
 
     response = await choose_handle(new_user, "ink_1")
 
-    assert (response.status_code, response.json()["code"]) == (409, "handle_taken")
+    assert get_error(response) == (409, "handle_taken")
 
 
 async def test_one_of_two_parallel_requests_gets_the_handle(create_member):
@@ -61,4 +63,4 @@ async def test_request_can_be_repeated_after_a_lost_response(new_user):
 async def test_handle_cannot_be_changed(member):
     response = await choose_handle(member, "another_handle")
 
-    assert (response.status_code, response.json()["code"]) == (409, "handle_already_set")
+    assert get_error(response) == (409, "handle_already_set")

@@ -1,8 +1,6 @@
 import pytest
 
-
-async def update_profile(member, **changes):
-    return await member.client.patch("/me", json=changes)
+from test.support.api.members import get_profile, update_profile
 
 
 async def test_omitted_fields_keep_their_values(create_member):
@@ -10,7 +8,7 @@ async def test_omitted_fields_keep_their_values(create_member):
 
     await update_profile(member, bio="Ink and ferns")
 
-    profile = (await member.client.get("/me")).json()
+    profile = await get_profile(member)
     assert profile["bio"] == "Ink and ferns"
     assert (profile["timeZone"], profile["reminderTime"]) == ("Asia/Tokyo", "18:00")
 

@@ -12,10 +12,10 @@ def get_open_graph_value(response, name):
     return value
 
 
-async def follow_pages(client, url):
+async def fetch_linked_pages(client, url):
     """Return the response for `url` and for every page after it."""
     response = await client.get(url)
     next_links = find_matches(response, 'rel="next" href="([^"]*)"')
     if not next_links:
         return [response]
-    return [response, *await follow_pages(client, response.url.join(next_links[0]))]
+    return [response, *await fetch_linked_pages(client, response.url.join(next_links[0]))]

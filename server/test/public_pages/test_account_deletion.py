@@ -1,8 +1,8 @@
 from unittest.mock import AsyncMock
 
 from sketchtally.core.errors import ErrorCode, ServiceUnavailableError
-from test.auth.helpers import receive_code, verify_code
-from test.drawings.helpers import post_drawing
+from test.support.api.auth import receive_code, verify_code
+from test.support.api.drawings import post_drawing
 
 
 async def submit_email(client, email):

@@ -5,9 +5,8 @@ import pytest
 from sketchtally.models.base import ContentStatus
 from sketchtally.models.comment import Comment
 from sketchtally.models.user_achievement import AchievementCode, UserAchievement
-from test.feed.helpers import build_drawing
-from test.public_pages.helpers import find_matches, follow_pages, get_open_graph_value
-from test.themes.helpers import build_theme
+from test.public_pages.helpers import fetch_linked_pages, find_matches, get_open_graph_value
+from test.support.rows import build_drawing, build_theme
 
 PAGE_PATHS = ["/", "/u/Moss_Ink", "/d/{drawing.id}"]
 MARKUP = '"><script>alert(1)</script>'
@@ -128,7 +127,7 @@ async def test_paging_reaches_every_drawing_once(client, artist, insert_rows, pa
     await insert_rows(*drawings)
 
     first_ids, last_ids = (
-        find_matches(page, 'href="/d/([^"]*)"') for page in await follow_pages(client, path)
+        find_matches(page, 'href="/d/([^"]*)"') for page in await fetch_linked_pages(client, path)
     )
 
     assert sorted(first_ids + last_ids) == sorted(str(drawing.id) for drawing in drawings)
@@ -138,7 +137,7 @@ async def test_comments_are_paged(client, artist, insert_rows):
     drawing = build_drawing(artist)
     await insert_rows(drawing, *(build_comment(drawing, "nice lines") for _ in range(21)))
 
-    pages = await follow_pages(client, f"/d/{drawing.id}")
+    pages = await fetch_linked_pages(client, f"/d/{drawing.id}")
 
     assert [page.text.count("nice lines") for page in pages] == [20, 1]
 
@@ -146,7 +145,7 @@ async def test_comments_are_paged(client, artist, insert_rows):
 @pytest.mark.parametrize(
     "path", ["/u/nobody", "/u/%00", f"/d/{UUID(int=1)}", "/d/truncated", "/?cursor=x"]
 )
-async def test_wrong_address_gets_the_not_found_page(client, path):
+async def test_unknown_url_gets_the_not_found_page(client, path):
     response = await client.get(path)
 
     assert response.status_code == 404

@@ -1,7 +1,8 @@
 from datetime import timedelta
 
-from test.feed.helpers import list_pages
-from test.reports.helpers import create_report, list_actions, list_queue, moderate_target
+from test.support.api.community import block_member
+from test.support.api.moderation import create_report, list_actions, list_queue, moderate_target
+from test.support.api.responses import list_pages
 
 
 async def test_reports_on_one_target_form_one_group(member, other_member, admin, drawing, clock):
@@ -47,7 +48,7 @@ async def test_group_lists_ten_reports_and_counts_all(create_member, artist, adm
 async def test_queue_ignores_blocks(member, artist, admin, drawing):
     await create_report(member, "drawing", drawing["id"])
 
-    await artist.client.put(f"/users/{admin.handle}/block")
+    await block_member(artist, admin)
 
     assert len(await list_queue(admin)) == 1
 

@@ -2,8 +2,10 @@ from uuid import uuid4
 
 import pytest
 
-from test.drawings.helpers import get_error
-from test.reports.helpers import create_report, list_queue, moderate_target, send_report
+from test.support.api.community import block_member
+from test.support.api.drawings import delete_drawing
+from test.support.api.moderation import create_report, list_queue, remove_drawing, send_report
+from test.support.api.responses import get_error
 
 
 @pytest.mark.parametrize("target_type", ["drawing", "comment", "member"])
@@ -12,13 +14,13 @@ async def test_unknown_target_is_not_found(member, target_type):
 
 
 async def test_removed_drawing_is_not_found(member, admin, drawing):
-    await moderate_target(admin, "drawing", drawing["id"])
+    await remove_drawing(admin, drawing)
 
     assert (await send_report(member, "drawing", drawing["id"])).status_code == 404
 
 
 async def test_comment_on_a_removed_drawing_is_not_found(member, admin, drawing, comment):
-    await moderate_target(admin, "drawing", drawing["id"])
+    await remove_drawing(admin, drawing)
 
     assert (await send_report(member, "comment", comment["id"])).status_code == 404
 
@@ -30,7 +32,7 @@ async def test_member_cannot_report_their_own_content(artist, drawing):
 
 
 async def test_block_does_not_prevent_a_report(member, artist, drawing):
-    await artist.client.put(f"/users/{member.handle}/block")
+    await block_member(artist, member)
 
     assert (await send_report(member, "drawing", drawing["id"])).status_code == 201
 
@@ -61,6 +63,6 @@ async def test_deleting_a_drawing_deletes_the_reports_on_it_and_its_comments(
     await create_report(member, "drawing", drawing["id"])
     await create_report(member, "comment", comment["id"])
 
-    await artist.client.delete(f"/drawings/{drawing['id']}")
+    await delete_drawing(artist, drawing)
 
     assert await list_queue(admin) == []

@@ -1,7 +1,8 @@
 from uuid import uuid4
 
-from test.drawings.helpers import get_error, send_drawing
-from test.reports.helpers import create_report, list_items, list_queue, moderate_target, undo_action
+from test.support.api.drawings import send_drawing
+from test.support.api.moderation import create_report, list_queue, moderate_target, undo_action
+from test.support.api.responses import get_error, list_items
 
 
 async def suspend_member(admin, user_id):
@@ -9,7 +10,9 @@ async def suspend_member(admin, user_id):
 
 
 async def list_suspended_handles(admin):
-    return [item["member"]["handle"] for item in await list_items(admin, "/admin/suspensions")]
+    return [
+        item["member"]["handle"] for item in await list_items(admin.client, "/admin/suspensions")
+    ]
 
 
 async def test_suspended_member_cannot_post(admin, artist):
@@ -21,7 +24,7 @@ async def test_suspended_member_cannot_post(admin, artist):
 async def test_suspended_member_can_read(admin, artist, drawing):
     await suspend_member(admin, artist.id)
 
-    assert len(await list_items(artist, "/feed?filter=all")) == 1
+    assert len(await list_items(artist.client, "/feed?filter=all")) == 1
 
 
 async def test_actioned_report_on_a_member_suspends_them(admin, artist):

@@ -5,8 +5,9 @@ from sqlalchemy import select
 
 from sketchtally.models.streak_state import StreakState
 from sketchtally.streaks.expiry import reset_expired_streaks
-from test.streaks.helpers import credit_dates, get_streaks
-from test.streaks.reference import list_january_dates
+from test.support.api.members import get_streaks
+from test.support.dates import list_january_dates
+from test.support.rows import insert_theme_posts
 
 
 async def run_job(session, instant):
@@ -37,7 +38,7 @@ async def test_stored_streak_after_the_job(
     session, create_member, time_zone, last_post_date, instant, expected_streak
 ):
     member = await create_member(time_zone=time_zone)
-    await credit_dates(session, member, [date.fromisoformat(last_post_date)])
+    await insert_theme_posts(session, member, [date.fromisoformat(last_post_date)])
 
     await run_job(session, instant)
 
@@ -47,7 +48,7 @@ async def test_stored_streak_after_the_job(
 async def test_job_resets_only_the_time_zones_that_are_due(session, create_member):
     members = [await create_member(time_zone=name) for name in ("Asia/Tokyo", "Europe/Berlin")]
     for member in members:
-        await credit_dates(session, member, list_january_dates(11))
+        await insert_theme_posts(session, member, list_january_dates(11))
 
     await run_job(session, "2027-01-12T15:30Z")
 
@@ -55,7 +56,7 @@ async def test_job_resets_only_the_time_zones_that_are_due(session, create_membe
 
 
 async def test_job_keeps_the_best_streak(session, member):
-    await credit_dates(session, member, list_january_dates(8, 11))
+    await insert_theme_posts(session, member, list_january_dates(8, 11))
 
     await run_job(session, "2027-01-13T00:30Z")
 

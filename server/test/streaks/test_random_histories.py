@@ -7,9 +7,14 @@ from zoneinfo import ZoneInfo
 import pytest
 
 from sketchtally.streaks.expiry import reset_expired_streaks
-from test.drawings.helpers import send_drawing
-from test.streaks.helpers import delete_drawing, get_today, send_time_zone
-from test.streaks.reference import ONE_DAY, count_longest_run_day_by_day, count_streak_day_by_day
+from test.streaks.reference import (
+    count_longest_run_day_by_day,
+    count_streak_day_by_day,
+)
+from test.support.api.drawings import delete_drawing, send_drawing
+from test.support.api.members import get_today, update_profile
+from test.support.api.moderation import remove_drawing, undo_action
+from test.support.dates import ONE_DAY
 
 STEP_COUNT = 120
 TIME_ZONES = ["Pacific/Pago_Pago", "America/Chicago", "UTC", "Asia/Calcutta", "Pacific/Kiritimati"]
@@ -18,13 +23,12 @@ TIME_ZONES = ["Pacific/Pago_Pago", "America/Chicago", "UTC", "Asia/Calcutta", "P
 class Simulation:
     """Applies each action to the server and to a plain set of posted dates."""
 
-    def __init__(self, seed, member, clock, session, remove_drawing, restore_drawing):
+    def __init__(self, seed, member, admin, clock, session):
         self.random = Random(seed)
         self.member = member
+        self.admin = admin
         self.clock = clock
         self.session = session
-        self.remove_drawing = remove_drawing
-        self.restore_drawing = restore_drawing
         self.time_zone = "UTC"
         self.drawing_ids_by_date = {}
         self.visible_posts = []
@@ -72,21 +76,21 @@ class Simulation:
     async def remove_post(self):
         if self.visible_posts:
             day, drawing = self.pop_recent_post()
-            await self.remove_drawing(drawing)
+            action_id = await remove_drawing(self.admin, drawing)
             self.uncount_post(day, drawing)
-            self.removed_posts.append((day, drawing))
+            self.removed_posts.append((day, drawing, action_id))
 
     async def undo_removal(self):
         if self.removed_posts:
-            day, drawing = self.removed_posts.pop()
-            await self.restore_drawing(drawing)
+            day, drawing, action_id = self.removed_posts.pop()
+            await undo_action(self.admin, action_id)
             self.drawing_ids_by_date.setdefault(day, drawing["id"])
             self.visible_posts.append((day, drawing))
 
     async def change_time_zone(self):
         time_zone = self.random.choice(TIME_ZONES)
         breaks_streak = self.count_streak(time_zone) < self.count_streak()
-        response = await send_time_zone(self.member, time_zone)
+        response = await update_profile(self.member, timeZone=time_zone)
         assert response.status_code == (409 if breaks_streak else 200)
         if response.is_success:
             self.time_zone = time_zone
@@ -111,10 +115,8 @@ class Simulation:
 
 
 @pytest.mark.parametrize("seed", range(3))
-async def test_today_equals_the_reference_after_every_action(
-    seed, member, clock, session, remove_drawing, restore_drawing
-):
-    simulation = Simulation(seed, member, clock, session, remove_drawing, restore_drawing)
+async def test_today_equals_the_reference_after_every_action(seed, member, admin, clock, session):
+    simulation = Simulation(seed, member, admin, clock, session)
     post_dates = simulation.drawing_ids_by_date.keys()
     expected_best = 0
 

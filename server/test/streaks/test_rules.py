@@ -13,13 +13,11 @@ from sketchtally.streaks.rules import (
     split_into_runs,
 )
 from test.streaks.reference import (
-    ONE_DAY,
     count_completed_months_day_by_day,
     count_longest_run_day_by_day,
     count_streak_day_by_day,
-    list_days,
-    list_january_dates,
 )
+from test.support.dates import ONE_DAY, list_days, list_january_dates
 
 JANUARY = date(2027, 1, 1)
 
@@ -110,10 +108,10 @@ def generate_histories(draw):
     return set(days) - unposted_days, days[-1] + ONE_DAY * draw(st.integers(-2, 5))
 
 
-seeded = settings(derandomize=True, deadline=None, max_examples=300)
+deterministic_settings = settings(derandomize=True, deadline=None, max_examples=300)
 
 
-@seeded
+@deterministic_settings
 @given(generate_histories())
 def test_current_streak_equals_the_reference(history):
     post_dates, today = history
@@ -123,7 +121,7 @@ def test_current_streak_equals_the_reference(history):
     assert streak == count_streak_day_by_day(post_dates, today)
 
 
-@seeded
+@deterministic_settings
 @given(generate_histories())
 def test_best_streak_equals_the_reference(history):
     post_dates, today = history
@@ -135,7 +133,7 @@ def test_best_streak_equals_the_reference(history):
     )
 
 
-@seeded
+@deterministic_settings
 @given(generate_histories())
 def test_completed_month_count_equals_the_reference(history):
     post_dates, _ = history

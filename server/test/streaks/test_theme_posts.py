@@ -1,10 +1,11 @@
 import pytest
 
 from sketchtally.streaks.expiry import reset_expired_streaks
-from test.challenges.helpers import create_challenge, post_to_challenges
-from test.drawings.helpers import post_drawing
-from test.streaks.helpers import delete_drawing, find_day, get_streaks, get_today, post_on_dates
-from test.streaks.reference import list_january_dates
+from test.support.api.challenges import create_challenge, post_to_challenges
+from test.support.api.drawings import delete_drawing, get_drawing, post_drawing, post_on_dates
+from test.support.api.members import find_day, get_streaks, get_today
+from test.support.api.moderation import remove_drawing, undo_action
+from test.support.dates import list_january_dates
 
 
 @pytest.fixture
@@ -70,40 +71,36 @@ async def test_deleting_an_earlier_post_keeps_its_credit(member, drawings):
     assert (today["currentStreak"], day["state"], day["drawing"]) == (3, "posted", None)
 
 
-async def test_removal_uncounts_the_day(member, drawings, remove_drawing):
-    await remove_drawing(drawings["tuesday"])
+async def test_removal_uncounts_the_day(member, drawings, admin):
+    await remove_drawing(admin, drawings["tuesday"])
 
     today = await get_today(member)
     assert (today["currentStreak"], today["monthPostCount"]) == (1, 2)
     assert find_day(today, "2027-01-12")["state"] == "missed"
 
 
-async def test_deleting_a_removed_drawing_gives_no_credit(member, drawings, remove_drawing):
-    await remove_drawing(drawings["tuesday"])
+async def test_deleting_a_removed_drawing_gives_no_credit(member, drawings, admin):
+    await remove_drawing(admin, drawings["tuesday"])
 
     await delete_drawing(member, drawings["tuesday"])
 
     assert await get_streaks(member) == (1, 3)
 
 
-async def test_undoing_a_removal_restores_the_credit(
-    member, drawings, remove_drawing, restore_drawing
-):
-    await remove_drawing(drawings["tuesday"])
+async def test_undoing_a_removal_restores_the_credit(member, drawings, admin):
+    action_id = await remove_drawing(admin, drawings["tuesday"])
 
-    await restore_drawing(drawings["tuesday"])
+    await undo_action(admin, action_id)
 
     assert await get_streaks(member) == (3, 3)
 
 
-async def test_undoing_a_removal_leaves_the_day_to_its_replacement(
-    member, drawings, remove_drawing, restore_drawing
-):
-    await remove_drawing(drawings["today"])
+async def test_undoing_a_removal_leaves_the_day_to_its_replacement(member, drawings, admin):
+    action_id = await remove_drawing(admin, drawings["today"])
     replacement = await post_drawing(member, "2027-01-13")
 
-    await restore_drawing(drawings["today"])
+    await undo_action(admin, action_id)
 
-    restored = (await member.client.get(f"/drawings/{drawings['today']['id']}")).json()
+    restored = await get_drawing(member.client, drawings["today"])
     assert restored["themeMonth"] is None
     assert find_day(await get_today(member), "2027-01-13")["drawing"]["id"] == replacement["id"]

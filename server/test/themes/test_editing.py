@@ -2,18 +2,15 @@ from uuid import uuid4
 
 import pytest
 
-from test.drawings.helpers import get_error, post_drawing
-from test.media.image_files import (
+from test.support.api.drawings import post_drawing
+from test.support.api.responses import get_error
+from test.support.api.themes import send_theme
+from test.support.image_files import (
     METADATA_MARKER,
     build_jpeg,
     build_jpeg_with_location,
     decode_image,
 )
-
-
-async def send_theme(admin, **fields):
-    defaults = {"month": "2027-01", "title": "Things that grow", "prompt": "Leaves and roots."}
-    return await admin.client.post("/admin/themes", json=defaults | fields)
 
 
 @pytest.fixture

@@ -1,4 +1,4 @@
-from test.themes.helpers import build_theme
+from test.support.rows import build_theme
 
 
 async def test_visitor_reads_the_theme_of_a_month(client, insert_rows):

@@ -3,7 +3,7 @@ from collections import Counter
 
 import pytest
 
-from test.challenges.helpers import CHALLENGE_FIELDS
+from test.support.api.challenges import CHALLENGE_FIELDS
 
 pytestmark = pytest.mark.parametrize(
     ("path_template", "fields"),
@@ -14,7 +14,7 @@ pytestmark = pytest.mark.parametrize(
 
 @pytest.fixture
 def path(path_template, drawing):
-    return path_template.format(id=drawing.id)
+    return path_template.format(**drawing)
 
 
 @pytest.fixture

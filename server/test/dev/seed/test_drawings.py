@@ -12,7 +12,7 @@ from sketchtally.core.dates import get_local_date
 from sketchtally.models.drawing import Drawing
 from sketchtally.models.theme_post import ThemePost
 from sketchtally.streaks.service import get_streak_summary, select_month_completers
-from test.feed.helpers import get_page
+from test.support.api.responses import get_json
 
 at_boundary_times = pytest.mark.parametrize(
     "seed_time",
@@ -49,8 +49,8 @@ async def test_five_members_completed_the_last_closed_month(session, context):
 
 @at_boundary_times
 async def test_posts_reach_today_but_not_the_future(client, context):
-    today_page = await get_page(client, "/feed", filter="today")
-    newest_drawing = (await get_page(client, "/feed", filter="all"))["items"][0]
+    today_page = await get_json(client, "/feed", filter="today")
+    newest_drawing = (await get_json(client, "/feed", filter="all"))["items"][0]
 
     assert len(today_page["items"]) >= 4
     assert datetime.fromisoformat(newest_drawing["createdAt"]) <= context.current_time
@@ -82,7 +82,7 @@ async def test_each_drawing_has_its_own_image_files(session, image_store, contex
 
 
 async def test_no_image_repeats_within_three_feed_rows(client, image_store, context):
-    drawings = (await get_page(client, "/feed"))["items"]
+    drawings = (await get_json(client, "/feed"))["items"]
     images = [await image_store.read_image(drawing["thumbnailKey"]) for drawing in drawings]
 
     assert len(images) == 20

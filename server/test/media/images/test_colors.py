@@ -6,13 +6,13 @@ from PIL import Image
 
 from sketchtally.media.images.conversion import convert_image
 from sketchtally.media.images.icc_profiles import Chromaticities, build_rgb_profile
-from test.media.image_files import (
+from test.support.image_files import (
     ORANGE,
     build_jpeg,
     build_png,
     decode_image,
     encode_image,
-    read_fixture,
+    read_heic_file,
 )
 
 BLACK, WHITE = (0, 0, 0), (255, 255, 255)
@@ -41,7 +41,7 @@ def pack_16_bit(*levels):
 def test_black_line_on_transparency_becomes_black_line_on_white():
     image = Image.new("RGBA", (64, 64), (0, 0, 0, 0))
     image.paste((0, 0, 0, 255), (0, 24, 64, 40))
-    for content in (encode_image(image, "PNG"), read_fixture("transparent.heic")):
+    for content in (encode_image(image, "PNG"), read_heic_file("transparent.heic")):
         assert_converted_color(content, WHITE, position=(32, 4))
         assert_converted_color(content, BLACK, position=(32, 32))
 
@@ -150,7 +150,7 @@ def test_linear_png_gamma_is_converted_to_srgb():
     ],
 )
 def test_heic_is_converted_to_srgb(file_name, expected_color):
-    assert_converted_color(read_fixture(file_name), expected_color)
+    assert_converted_color(read_heic_file(file_name), expected_color)
 
 
 def test_average_color_is_mean_of_all_pixels():

@@ -8,14 +8,14 @@ from sketchtally.core.body_limits import MAX_IMAGE_BYTES
 from sketchtally.core.errors import ApiError, ContentTooLargeError, ErrorCode, InvalidInputError
 from sketchtally.media.images.conversion import convert_image
 from sketchtally.media.images.workers import convert_image_in_worker
-from test.media.image_files import (
+from test.support.image_files import (
     METADATA_MARKER,
     build_jpeg,
     build_jpeg_with_location,
     build_png,
     decode_image,
     encode_image,
-    read_fixture,
+    read_heic_file,
 )
 
 NOISE_IMAGE = Image.frombytes("RGB", (32, 32), random.Random(1).randbytes(32 * 32 * 3))
@@ -24,7 +24,7 @@ VALID_FILES = {
     "JPEG with metadata": build_jpeg_with_location(),
     "progressive JPEG": encode_image(NOISE_IMAGE, "JPEG", progressive=True),
     "PNG": encode_image(NOISE_IMAGE, "PNG"),
-    "HEIC": read_fixture("rotated.heic"),
+    "HEIC": read_heic_file("rotated.heic"),
 }
 UNSUPPORTED_FILES = {
     "empty": b"",

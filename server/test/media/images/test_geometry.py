@@ -6,7 +6,7 @@ from PIL import ExifTags, Image
 from sketchtally.core.errors import ErrorCode, InvalidInputError
 from sketchtally.media.images.conversion import convert_image
 from sketchtally.media.schemas import CropRect
-from test.media.image_files import build_jpeg, decode_image, encode_image, read_fixture
+from test.support.image_files import build_jpeg, decode_image, encode_image, read_heic_file
 
 
 def build_marked_image(size, orientation, image_format="JPEG"):
@@ -52,7 +52,7 @@ def test_exif_orientation_is_applied(image_format, orientation, expected_quarter
 
 
 def test_heic_rotation_is_applied_once():
-    converted = convert_image(BytesIO(read_fixture("rotated.heic")))
+    converted = convert_image(BytesIO(read_heic_file("rotated.heic")))
     assert (converted.width, converted.height) == (64, 128)
     assert find_black_quarters(converted) == ["top-right"]
 

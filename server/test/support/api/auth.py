@@ -1,3 +1,5 @@
+"""Requests that sign in and out."""
+
 EMAIL = "ink@example.com"
 
 
@@ -17,6 +19,10 @@ async def receive_code(client, mailer, email=EMAIL):
 async def sign_in(client, mailer, email=EMAIL):
     response = await verify_code(client, await receive_code(client, mailer, email), email)
     return response.raise_for_status().json()
+
+
+async def sign_out(client, tokens):
+    return await client.post("/auth/signout", json={"refreshToken": tokens["refreshToken"]})
 
 
 def build_auth_headers(tokens):

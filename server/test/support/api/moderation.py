@@ -1,3 +1,8 @@
+"""Requests that report and moderate."""
+
+from test.support.api.responses import list_items
+
+
 async def send_report(reporter, target_type, target_id, reason="Spam"):
     body = {"targetType": target_type, "targetId": str(target_id), "reason": reason}
     return await reporter.client.post("/reports", json=body)
@@ -18,21 +23,21 @@ async def moderate_target(admin, target_type, target_id, status="actioned"):
     return (await resolve_report(admin, report_id, status)).raise_for_status().json()["id"]
 
 
+async def remove_drawing(admin, drawing):
+    return await moderate_target(admin, "drawing", drawing["id"])
+
+
+async def remove_comment(admin, comment):
+    return await moderate_target(admin, "comment", comment["id"])
+
+
 async def undo_action(admin, action_id):
     (await admin.client.post(f"/admin/moderation-actions/{action_id}/undo")).raise_for_status()
 
 
-async def list_items(member, path):
-    return (await member.client.get(path)).raise_for_status().json()["items"]
-
-
 async def list_queue(admin):
-    return await list_items(admin, "/admin/reports")
+    return await list_items(admin.client, "/admin/reports")
 
 
 async def list_actions(admin):
-    return await list_items(admin, "/admin/moderation-actions")
-
-
-async def list_notice_types(member):
-    return [notice["type"] for notice in await list_items(member, "/me/notices")]
+    return await list_items(admin.client, "/admin/moderation-actions")

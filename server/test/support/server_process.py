@@ -10,7 +10,6 @@ from pathlib import Path
 
 import httpx
 
-COMMAND_PATH = Path(sys.executable).with_name("sketchtally")
 STARTUP_TIMEOUT_SECONDS = 90
 
 
@@ -19,6 +18,11 @@ class ServerProcess:
     process: asyncio.subprocess.Process
     client: httpx.AsyncClient
     log_path: Path
+
+
+def build_script_command(script_name, python_path=sys.executable):
+    """Name the interpreter, because `poetry -C server install` writes relative shebangs."""
+    return [python_path, Path(python_path).with_name(script_name)]
 
 
 def find_free_port():
@@ -44,13 +48,13 @@ def build_production_environment(settings, **overrides):
 
 
 @asynccontextmanager
-async def run_server_process(environment, *, working_directory, command_path=COMMAND_PATH):
+async def run_server_process(environment, *, working_directory, python_path=sys.executable):
     """Yield a server that answers requests. It stores images under `working_directory`."""
     port = find_free_port()
     log_path = working_directory / f"server-{port}.log"
     with log_path.open("w") as log_file:
         process = await asyncio.create_subprocess_exec(
-            command_path,
+            *build_script_command("sketchtally", python_path),
             "serve",
             f"--port={port}",
             env=environment,

@@ -1,4 +1,7 @@
-from test.drawings.helpers import send_drawing
+"""Requests for challenges."""
+
+from test.support.api.drawings import send_drawing
+from test.support.api.responses import get_json
 
 CHALLENGE_FIELDS = {"name": "100 heads", "type": "count", "target": 100}
 
@@ -9,8 +12,7 @@ async def create_challenge(member, **fields):
 
 
 async def get_challenge(member, challenge):
-    response = await member.client.get(f"/challenges/{challenge['id']}")
-    return response.raise_for_status().json()
+    return await get_json(member.client, f"/challenges/{challenge['id']}")
 
 
 async def update_challenge(member, challenge, **fields):

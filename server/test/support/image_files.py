@@ -11,8 +11,8 @@ ORANGE = (200, 100, 50)
 METADATA_MARKER = b"private-metadata"
 
 
-def read_fixture(file_name):
-    return (Path(__file__).parent / "fixtures" / file_name).read_bytes()
+def read_heic_file(file_name):
+    return (Path(__file__).parent / "heic_files" / file_name).read_bytes()
 
 
 def encode_image(image, image_format, **options):
