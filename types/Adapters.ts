@@ -88,6 +88,8 @@ export interface FileAdapter {
   downloadFile(
     options: DownloadOptions,
   ): Promise<{statusCode: number; uri: string}>;
+  /** Deletes downloads and the copies made for the share sheet. */
+  deleteSharedFiles(): Promise<void>;
 }
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';

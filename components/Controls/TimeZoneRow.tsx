@@ -4,6 +4,7 @@ import {
   formatClockTime,
   formatTimeZoneCity,
 } from '../../lib/Helpers/timeZoneHelper';
+import {describeTimeZone} from '../../lib/Helpers/timeZoneSearchHelper';
 import {createThemedStyles, useColors} from '../../styles/theme';
 import type {TimeZoneResponse} from '../../types/ApiSchema';
 import Icon from './Icon';
@@ -29,10 +30,6 @@ export default function TimeZoneRow({
 }: Props) {
   const styles = useStyles();
   const colors = useColors();
-  const details = [
-    zone.countryName,
-    isDeviceZone ? 'This phone' : zone.comment,
-  ];
   return (
     <Touchable
       role="radio"
@@ -42,7 +39,7 @@ export default function TimeZoneRow({
       style={styles.row}>
       <ListRow
         label={formatTimeZoneCity(zone.name)}
-        description={details.filter(Boolean).join(' · ')}
+        description={describeTimeZone(zone, isDeviceZone)}
         value={formatClockTime(currentTime, zone.utcOffsetMinutes)}
         trailing={
           <View aria-hidden style={styles.status}>

@@ -57,5 +57,7 @@ export async function createBrowserFiles(): Promise<FileAdapter> {
     createFormPart: async (uri, mimeType) =>
       new File([await readBlob(uri)], 'image', {type: mimeType}),
     downloadFile,
+    // A download stays in memory and is never written to the file system.
+    deleteSharedFiles: async () => {},
   };
 }

@@ -2,7 +2,7 @@ import * as fileSystem from '@dr.pogodin/react-native-fs';
 import type {DownloadOptions, FileAdapter} from '../../types/Adapters';
 
 const STORAGE_DIRECTORY = `${fileSystem.DocumentDirectoryPath}/uploads`;
-const DOWNLOAD_DIRECTORY = `${fileSystem.CachesDirectoryPath}/downloads`;
+const SHARE_DIRECTORY = `${fileSystem.CachesDirectoryPath}/share`;
 const DOWNLOAD_IDLE_TIMEOUT_MS = 60_000;
 const PROGRESS_INTERVAL_MS = 200;
 
@@ -19,6 +19,26 @@ function createStorageDirectory(): Promise<void> {
   });
 }
 
+/** A shared file must outlive the share sheet, so it is deleted only later. */
+async function resetShareDirectory(): Promise<void> {
+  await deletePath(SHARE_DIRECTORY);
+  await fileSystem.mkdir(SHARE_DIRECTORY);
+}
+
+/** Android shares files only from the cache directory, so others are copied there. */
+export async function prepareShareableFile(
+  uri: string,
+  fileName: string,
+): Promise<string> {
+  const shareableUri = `file://${SHARE_DIRECTORY}/${fileName}`;
+  if (uri !== shareableUri) {
+    await fileSystem.mkdir(SHARE_DIRECTORY);
+    await deletePath(shareableUri);
+    await fileSystem.copyFile(uri, shareableUri);
+  }
+  return shareableUri;
+}
+
 async function downloadFile({
   url,
   headers,
@@ -26,13 +46,11 @@ async function downloadFile({
   signal,
   onProgress,
 }: DownloadOptions) {
-  // A shared file must outlive the share sheet, so the next download deletes it.
-  await deletePath(DOWNLOAD_DIRECTORY);
-  await fileSystem.mkdir(DOWNLOAD_DIRECTORY);
+  await resetShareDirectory();
   if (signal.aborted) {
     throw new Error(`The download was aborted: fileName=${fileName}.`);
   }
-  const path = `${DOWNLOAD_DIRECTORY}/${fileName}`;
+  const path = `${SHARE_DIRECTORY}/${fileName}`;
   const {jobId, promise} = fileSystem.downloadFile({
     fromUrl: url,
     toFile: path,
@@ -71,4 +89,5 @@ export const nativeFiles: FileAdapter = {
     return {uri, name: 'image', type: mimeType};
   },
   downloadFile,
+  deleteSharedFiles: resetShareDirectory,
 };

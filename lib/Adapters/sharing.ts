@@ -1,6 +1,7 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import Share from 'react-native-share';
 import type {SharingAdapter} from '../../types/Adapters';
+import {prepareShareableFile} from './files';
 
 export const nativeSharing: SharingAdapter = {
   copyText: text => Clipboard.setString(text),
@@ -8,11 +9,7 @@ export const nativeSharing: SharingAdapter = {
     await Share.open({url, title, subject: title, failOnCancel: false});
   },
   async shareFile(uri, fileName, mimeType) {
-    await Share.open({
-      url: uri,
-      filename: fileName,
-      type: mimeType,
-      failOnCancel: false,
-    });
+    const url = await prepareShareableFile(uri, fileName);
+    await Share.open({url, type: mimeType, failOnCancel: false});
   },
 };

@@ -5,6 +5,24 @@ import {
   getUtcOffsetMinutes,
 } from './timeZoneHelper';
 
+/** Common names of countries that the zone database names differently. */
+const COUNTRY_ALIASES = new Map<string | null, string>([
+  ['Britain (UK)', 'United Kingdom, England, Scotland, Wales'],
+  ['United Arab Emirates', 'UAE'],
+  ['United States', 'US, USA'],
+]);
+
+/** Returns the line under a zone's city, without a comment that repeats the country. */
+export function describeTimeZone(
+  {countryName, comment}: TimeZoneResponse,
+  isDeviceZone: boolean,
+): string {
+  const region = comment?.includes(countryName ?? '') ? null : comment;
+  return [countryName, isDeviceZone ? 'This phone' : region]
+    .filter(Boolean)
+    .join(' · ');
+}
+
 /** Splits `text` into lower-case words without accents or punctuation. */
 function splitIntoWords(text: string): string[] {
   return text
@@ -54,7 +72,12 @@ export function searchTimeZones(
   const prefixMatches = [];
   for (const zone of zones) {
     const words = splitIntoWords(
-      [zone.name, zone.countryName, zone.comment].join(' '),
+      [
+        zone.name,
+        zone.countryName,
+        COUNTRY_ALIASES.get(zone.countryName),
+        zone.comment,
+      ].join(' '),
     );
     if (terms.every(term => words.includes(term))) {
       wholeWordMatches.push(zone);

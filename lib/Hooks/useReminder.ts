@@ -29,7 +29,9 @@ export function useReminder(): ReminderControls {
   const isDenied = permission === 'denied';
 
   async function saveTime(newTime: string | null): Promise<void> {
-    await mutateAsync({reminderTime: newTime});
+    if (newTime !== reminderTime) {
+      await mutateAsync({reminderTime: newTime});
+    }
     setDecision('saved');
   }
 

@@ -114,6 +114,7 @@ function createFakeFiles() {
       type,
     }),
     downloadFile: jest.fn(downloadFile),
+    deleteSharedFiles: jest.fn().mockResolvedValue(undefined),
   };
 }
 

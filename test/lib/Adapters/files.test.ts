@@ -67,6 +67,11 @@ test('a form part for a missing file rejects', async () => {
   ).rejects.toThrow('does not exist');
 });
 
+test('deleteSharedFiles leaves stored files alone', async () => {
+  await nativeFiles.deleteSharedFiles();
+  expect(fileSystem.unlink.mock.calls).toEqual([['/cache/share']]);
+});
+
 describe('downloadFile', () => {
   const onProgress = jest.fn();
 
@@ -90,7 +95,7 @@ describe('downloadFile', () => {
     setResponse(statusCode);
     expect(await startDownload()).toEqual({
       statusCode,
-      uri: 'file:///cache/downloads/data.zip',
+      uri: 'file:///cache/share/data.zip',
     });
   });
 
@@ -109,7 +114,7 @@ describe('downloadFile', () => {
   test('deletes the previous download', async () => {
     setResponse(200);
     await startDownload();
-    expect(fileSystem.unlink).toHaveBeenCalledWith('/cache/downloads');
+    expect(fileSystem.unlink).toHaveBeenCalledWith('/cache/share');
   });
 
   test('an abort stops the running job', async () => {

@@ -1,3 +1,4 @@
+import {copyFile} from '@dr.pogodin/react-native-fs';
 import Clipboard from '@react-native-clipboard/clipboard';
 import Share from 'react-native-share';
 import {nativeSharing} from '../../../lib/Adapters/sharing';
@@ -5,15 +6,34 @@ import {nativeSharing} from '../../../lib/Adapters/sharing';
 jest.mock('@react-native-clipboard/clipboard', () =>
   require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
 );
+jest.mock('@dr.pogodin/react-native-fs', () =>
+  require('../../support/fileSystemMock'),
+);
 jest.mock('react-native-share', () => ({open: jest.fn()}));
 
 const openShareSheet = Share.open as jest.Mock;
 
-beforeEach(() => openShareSheet.mockReset());
+beforeEach(() => jest.resetAllMocks());
 
 test('copies text', () => {
   nativeSharing.copyText('text');
   expect(Clipboard.setString).toHaveBeenCalledWith('text');
+});
+
+test('a stored file is shared as a named copy in the cache', async () => {
+  await nativeSharing.shareFile('file:///documents/1', 'a.jpg', 'image/jpeg');
+  const [{url}] = openShareSheet.mock.lastCall;
+  expect(url).toBe('file:///cache/share/a.jpg');
+  expect(copyFile).toHaveBeenCalledWith('file:///documents/1', url);
+});
+
+test('a download is shared without a copy', async () => {
+  await nativeSharing.shareFile(
+    'file:///cache/share/a.zip',
+    'a.zip',
+    'application/zip',
+  );
+  expect(copyFile).not.toHaveBeenCalled();
 });
 
 describe.each([
@@ -27,11 +47,14 @@ describe.each([
     method: 'shareFile',
     shareItem: () =>
       nativeSharing.shareFile(
-        'file:///cache/a.zip',
+        'file:///cache/share/a.zip',
         'a.zip',
         'application/zip',
       ),
-    expectedOptions: {url: 'file:///cache/a.zip', type: 'application/zip'},
+    expectedOptions: {
+      url: 'file:///cache/share/a.zip',
+      type: 'application/zip',
+    },
   },
 ])('$method', ({shareItem, expectedOptions}) => {
   test('opens the share sheet', async () => {

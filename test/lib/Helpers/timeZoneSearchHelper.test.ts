@@ -1,4 +1,5 @@
 import {
+  describeTimeZone,
   searchTimeZones,
   sortTimeZones,
 } from '../../../lib/Helpers/timeZoneSearchHelper';
@@ -27,6 +28,7 @@ test.each([
   ['St. John’s', ['America/St_Johns']],
   ['brazil', ['America/Sao_Paulo']],
   ['india', ['Asia/Kolkata', 'America/Indiana/Knox']],
+  ['USA', ['America/Indiana/Knox', 'America/New_York']],
   ['ork', []],
   ['', getNames(ZONES)],
 ])('the query %j finds %j', (query, expectedNames) => {
@@ -52,3 +54,17 @@ test('a suggested legacy name is added with its offset', () => {
     utcOffsetMinutes: 330,
   });
 });
+
+test.each([
+  ['United States', 'Pacific', false, 'United States · Pacific'],
+  ['United States', 'Pacific', true, 'United States · This phone'],
+  ['Germany', 'most of Germany', false, 'Germany'],
+  [null, null, false, ''],
+])(
+  'country=%s, comment=%s, isDeviceZone=%s reads %j',
+  (countryName, comment, isDeviceZone, expectedText) => {
+    expect(describeTimeZone({countryName, comment}, isDeviceZone)).toBe(
+      expectedText,
+    );
+  },
+);
