@@ -7,6 +7,6 @@ export const downloadFile = jest.fn();
 export const exists = jest.fn(async () => true);
 export const mkdir = jest.fn();
 export const moveFile = jest.fn();
-export const readdir = jest.fn();
+export const readdir = jest.fn(async () => []);
 export const stopDownload = jest.fn();
 export const unlink = jest.fn();

@@ -18,7 +18,7 @@ export default function ReminderOffer() {
     <OfferCard
       icon={faBell}
       title="Want a weekday reminder?"
-      message={`One nudge at ${time}, only if you haven't posted. You can change the time in Settings.`}
+      message={`One nudge at ${time}, only if you haven't posted. Change the time in Settings.`}
       acceptLabel="Remind me"
       onAccept={enableReminder}
       onDecline={declineOffer}
