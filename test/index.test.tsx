@@ -1,4 +1,4 @@
-import {render, screen} from '@testing-library/react-native';
+import {act, render, screen} from '@testing-library/react-native';
 import {AppRegistry} from 'react-native';
 import {installFakeServer} from './support/fakeServer';
 import {installFakeWebSocket} from './support/fakeWebSocket';
@@ -26,6 +26,7 @@ jest.mock('react-native-permissions', () => ({}));
 jest.mock('react-native-share', () => ({}));
 
 test('the phone entry starts a new installation as a visitor on the native adapters', async () => {
+  jest.useFakeTimers();
   installFakeServer();
   installFakeWebSocket();
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
@@ -36,8 +37,7 @@ test('the phone entry starts a new installation as a visitor on the native adapt
   const Root = getRoot();
 
   render(<Root />);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
 
-  expect(
-    await screen.findByRole('button', {name: 'Join'}, {timeout: 30_000}),
-  ).toBeVisible();
+  expect(screen.getByRole('button', {name: 'Join'})).toBeVisible();
 });
