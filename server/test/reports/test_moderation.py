@@ -122,3 +122,14 @@ async def test_repeated_undo_does_not_revert_a_later_removal(member, admin, draw
     await undo_action(admin, first_action_id)
 
     assert (await member.client.get(f"/drawings/{drawing['id']}")).status_code == 404
+
+
+async def test_reopened_report_joins_the_removal_that_is_in_force(member, admin, drawing):
+    report_id = await create_report(member, "drawing", drawing["id"])
+    dismissal = (await resolve_report(admin, report_id, "dismissed")).json()
+    removal_id = await moderate_target(admin, "drawing", drawing["id"])
+    await undo_action(admin, dismissal["id"])
+
+    action = (await resolve_report(admin, report_id)).json()
+
+    assert (action["id"], action["reportCount"]) == (removal_id, 2)

@@ -28,7 +28,7 @@ export default function ReportReasons({reports, reportCount}: Props) {
               variant="secondary"
               color="textSecondary"
               style={styles.reporter}>
-              {` · ${report.reporterHandle}`}
+              {` ·\u00a0${report.reporterHandle}`}
             </AppText>
           </AppText>
         </View>

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {formatQuantity} from '../../../../lib/Helpers/textHelper';
+import {useElapsedTime} from '../../../../lib/Hooks/useElapsedTime';
 import {spacing} from '../../../../styles/layout';
 import type {ReportGroup} from '../../../../types/ApiSchema';
 import AppText from '../../../Controls/AppText';
@@ -25,10 +26,11 @@ interface Props {
 /** Shows what was reported, whose it is, and why it was reported. */
 export default function TargetCard({target, children}: Props) {
   const {member, reportCount, targetType} = target;
+  const elapsedTime = useElapsedTime(target.createdAt);
   const summaryParts = [
     TARGET_LABELS[targetType],
     reportCount > 0 && formatQuantity(reportCount, 'report'),
-    member.isSuspended && 'suspended',
+    elapsedTime,
   ];
   return (
     <Card style={styles.card}>
@@ -39,6 +41,11 @@ export default function TargetCard({target, children}: Props) {
           <AppText variant="secondary" color="textSecondary">
             {summaryParts.filter(Boolean).join(' · ')}
           </AppText>
+          {member.isSuspended && (
+            <AppText variant="secondaryStrong" color="dangerText">
+              Account suspended
+            </AppText>
+          )}
         </View>
         <TargetMenuButton target={target} />
       </View>

@@ -19,6 +19,9 @@ export default function TargetContent({target}: Props) {
   const styles = useStyles();
   const getMediaUrl = useMediaUrl();
 
+  if (!drawing && !member.bio && !member.avatarUrl) {
+    return null;
+  }
   if (!drawing) {
     return (
       <View style={[styles.panel, styles.row]}>

@@ -16,7 +16,7 @@ import EmptyState from '../../../Controls/EmptyState';
 import PagedList from '../../../Controls/PagedList';
 import Screen from '../../../Controls/Screen';
 import SkeletonStack from '../../../Controls/SkeletonStack';
-import ThemeCard from './ThemeCard';
+import AdminThemeCard from './AdminThemeCard';
 
 interface Props {
   header: ReactNode;
@@ -57,7 +57,7 @@ export default function ThemesSection({header}: Props) {
         onRefresh={useAdminRefresh()}
         keyExtractor={theme => theme.id}
         renderItem={({item}) => (
-          <ThemeCard theme={item} currentMonth={currentMonth} />
+          <AdminThemeCard theme={item} currentMonth={currentMonth} />
         )}
         ListHeaderComponent={<View>{warnings}</View>}
         skeleton={<SkeletonStack heights={[104, 104, 104]} />}

@@ -20,7 +20,7 @@ interface Props {
   currentMonth: string;
 }
 
-export default function ThemeCard({theme, currentMonth}: Props) {
+export default function AdminThemeCard({theme, currentMonth}: Props) {
   const {coverUrl, dailyIdeas, month, prizeDescription, title} = theme;
   const styles = useStyles();
   const navigation = useNavigation();
