@@ -1,10 +1,12 @@
 import {faMagnifyingGlassPlus} from '@fortawesome/free-solid-svg-icons/faMagnifyingGlassPlus';
 import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {scheduleOnRN} from 'react-native-worklets';
 import {
   ResumableZoom,
   type ResumableZoomRefType,
   type Size,
+  type SwipeDirection,
 } from 'react-native-zoom-toolkit';
 import {useDrawing} from '../../lib/Hooks/useDrawing';
 import type {RootScreenProps} from '../../types/Navigation';
@@ -34,6 +36,20 @@ export default function ImageViewerModal({
     zoomRef.current?.zoom(getScale() < MAX_SCALE ? getScale() * 2 : 1);
   }
 
+  function closeUnlessZoomed(): void {
+    if (getScale() === 1) {
+      navigation.goBack();
+    }
+  }
+
+  /** `ResumableZoom` calls this on the UI thread. */
+  function handleSwipe(direction: SwipeDirection): void {
+    'worklet';
+    if (direction === 'down') {
+      scheduleOnRN(closeUnlessZoomed);
+    }
+  }
+
   if (!query.drawing) {
     return <DrawingFallback query={query} />;
   }
@@ -60,11 +76,7 @@ export default function ImageViewerModal({
             ref={zoomRef}
             maxScale={MAX_SCALE}
             extendGestures
-            onSwipe={direction => {
-              if (direction === 'down' && getScale() === 1) {
-                navigation.goBack();
-              }
-            }}>
+            onSwipe={handleSwipe}>
             <FullArtwork drawing={query.drawing} frameSize={frameSize} />
           </ResumableZoom>
         )}
