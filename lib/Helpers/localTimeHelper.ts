@@ -33,7 +33,8 @@ export function getLocalDateTime(instant: Date, zone: ZoneSettings): string {
       .format(instant)
       .split(/\D+/)
       .map(field => field.padStart(2, '0'));
-    return `${year}-${month}-${day}T${hour}:${minute}`;
+    // Hermes on Android formats the hour after midnight as 24, despite `h23`.
+    return `${year}-${month}-${day}T${hour === '24' ? '00' : hour}:${minute}`;
   } catch {
     // iOS throws a RangeError for some valid zones, such as Asia/Kolkata.
     const offset = zone.utcOffsetMinutes * MILLISECONDS_PER_MINUTE;

@@ -3,6 +3,8 @@ import {
   getLocalDateTime,
 } from '../../../lib/Helpers/localTimeHelper';
 
+afterEach(() => jest.restoreAllMocks());
+
 test.each([
   ['America/Chicago', '2027-01-16T01:00Z', '2027-01-15'],
   ['Europe/Berlin', '2027-03-28T22:30Z', '2027-03-29'],
@@ -18,6 +20,17 @@ test('midnight is hour 00', () => {
 
   expect(getLocalDateTime(new Date('2027-01-11T15:05Z'), zone)).toBe(
     '2027-01-12T00:05',
+  );
+});
+
+test('hour 24, which Hermes on Android formats after midnight, is hour 00', () => {
+  jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockReturnValue({format: () => '01/12/2027, 24:30'});
+  const zone = {timeZone: 'Asia/Colombo', utcOffsetMinutes: 0};
+
+  expect(getLocalDateTime(new Date('2027-01-11T19:00Z'), zone)).toBe(
+    '2027-01-12T00:30',
   );
 });
 
