@@ -1,7 +1,8 @@
 import {faMinus} from '@fortawesome/free-solid-svg-icons/faMinus';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
-import type {Ref} from 'react';
+import {type Ref, useContext} from 'react';
 import {TextInput, View} from 'react-native';
+import {InputFocusContext} from '../../lib/Hooks/useScrollToInput';
 import {MIN_TOUCH_SIZE} from '../../styles/layout';
 import {createThemedStyles} from '../../styles/theme';
 import IconButton from './IconButton';
@@ -25,6 +26,7 @@ export default function NumberStepper({
   ref,
 }: Props) {
   const styles = useStyles();
+  const scrollToInput = useContext(InputFocusContext);
   const numericValue = Math.trunc(Number(value)) || 0;
 
   function addStep(step: number): void {
@@ -44,7 +46,10 @@ export default function NumberStepper({
         aria-label={label}
         value={value}
         onChangeText={onChange}
+        onFocus={scrollToInput}
         inputMode="numeric"
+        // The iOS number pad has no return key; this adds a Done button.
+        enterKeyHint="done"
         maxFontSizeMultiplier={1.2}
         selectTextOnFocus
         style={styles.input}

@@ -1,6 +1,7 @@
-import {type Ref, useState} from 'react';
+import {type Ref, useContext, useState} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
 import {countCharacters} from '../../lib/Helpers/textHelper';
+import {InputFocusContext} from '../../lib/Hooks/useScrollToInput';
 import {radius} from '../../styles/layout';
 import {createThemedStyles, useColors} from '../../styles/theme';
 import AppText from './AppText';
@@ -29,6 +30,7 @@ export default function TextField({
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const scrollToInput = useContext(InputFocusContext);
   const characterCount = countCharacters(inputProps.value);
   const counter = characterLimit !== undefined && (
     <AppText
@@ -45,6 +47,7 @@ export default function TextField({
         placeholderTextColor={colors.textSecondary}
         onFocus={event => {
           setIsFocused(true);
+          scrollToInput?.(event);
           onFocus?.(event);
         }}
         onBlur={event => {
