@@ -1,5 +1,7 @@
+import {useContext, useEffect, useRef} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {CODE_LENGTH, extractCode} from '../../../lib/Helpers/signInHelper';
+import {InputFocusContext} from '../../../lib/Hooks/useScrollToInput';
 import {radius, spacing} from '../../../styles/layout';
 import {createThemedStyles} from '../../../styles/theme';
 import AppText from '../../Controls/AppText';
@@ -13,6 +15,14 @@ interface Props {
 /** Six boxes under one transparent input, so that paste and autofill work. */
 export default function CodeInput({code, isInvalid, onChange}: Props) {
   const styles = useStyles();
+  const inputRef = useRef<TextInput>(null);
+  const scrollToInput = useContext(InputFocusContext);
+
+  useEffect(() => {
+    if (isInvalid) {
+      inputRef.current?.focus();
+    }
+  }, [isInvalid]);
 
   /** Text added after a complete code replaces it. */
   function changeText(text: string): void {
@@ -40,12 +50,13 @@ export default function CodeInput({code, isInvalid, onChange}: Props) {
         </View>
       ))}
       <TextInput
+        ref={inputRef}
         aria-label="Code"
         value={code}
         onChangeText={changeText}
+        onFocus={scrollToInput}
         autoComplete="one-time-code"
         autoFocus
-        caretHidden
         inputMode="numeric"
         style={[StyleSheet.absoluteFill, styles.input]}
       />
@@ -72,5 +83,6 @@ const useStyles = createThemedStyles(colors => ({
   active: {borderWidth: 2, borderColor: colors.accent},
   invalid: {borderColor: colors.dangerText},
   // iOS sends no touches to a view whose opacity is 0.01 or less.
+  // `caretHidden` is left off, because Android's Paste menu needs a cursor.
   input: {opacity: 0.02, color: 'transparent'},
 }));

@@ -1,6 +1,6 @@
 import {faEnvelopeOpenText} from '@fortawesome/free-solid-svg-icons/faEnvelopeOpenText';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {hasErrorCode, isTransientError} from '../../../lib/Helpers/errorHelper';
 import {getErrorMessage} from '../../../lib/Helpers/errorMessageHelper';
 import {CODE_LENGTH} from '../../../lib/Helpers/signInHelper';
@@ -22,13 +22,19 @@ export default function CodeStep({email, onBack}: Props) {
   const {error, isPending, mutate, reset} = useVerifyCode(email);
   const [code, setCode] = useState('');
 
+  function submitCode(completeCode: string): void {
+    // The next step's `Screen` only avoids a keyboard that opens after it mounts.
+    Keyboard.dismiss();
+    mutate(completeCode);
+  }
+
   function changeCode(nextCode: string): void {
     if (isPending || nextCode === code) {
       return;
     }
     setCode(nextCode);
     if (nextCode.length === CODE_LENGTH) {
-      mutate(nextCode);
+      submitCode(nextCode);
     } else {
       reset();
     }
@@ -55,7 +61,7 @@ export default function CodeStep({email, onBack}: Props) {
         label={isTransientError(error) ? 'Try again' : 'Continue'}
         isDisabled={code.length < CODE_LENGTH}
         isLoading={isPending}
-        onPress={() => mutate(code)}
+        onPress={() => submitCode(code)}
       />
       <ResendCodeButton email={email} onSent={() => changeCode('')} />
     </SignInLayout>

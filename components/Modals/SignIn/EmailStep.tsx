@@ -1,5 +1,5 @@
 import {useForm} from 'react-hook-form';
-import {StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {hasErrorCode, isTransientError} from '../../../lib/Helpers/errorHelper';
 import {getErrorMessage} from '../../../lib/Helpers/errorMessageHelper';
 import {
@@ -27,6 +27,8 @@ export default function EmailStep({initialEmail, onCodeSent}: Props) {
   });
   const submitEmail = handleSubmit(values => {
     const email = values.email.trim();
+    // The next step's `Screen` only avoids a keyboard that opens after it mounts.
+    Keyboard.dismiss();
     mutate(email, {onSuccess: () => onCodeSent(email)});
   });
   const errorMessage = hasErrorCode(error, 'validation_failed')

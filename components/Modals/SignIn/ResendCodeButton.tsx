@@ -1,5 +1,5 @@
-import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
+import {useCountdown} from '../../../lib/Hooks/useCountdown';
 import {useServices} from '../../../lib/Hooks/useServices';
 import {useRequestCode} from '../../../lib/Hooks/useSignIn';
 import {spacing} from '../../../styles/layout';
@@ -16,26 +16,15 @@ interface Props {
 export default function ResendCodeButton({email, onSent}: Props) {
   const {dialogs} = useServices();
   const {isPending, mutate} = useRequestCode();
-  const [remainingSeconds, setRemainingSeconds] =
-    useState(RESEND_DELAY_SECONDS);
-
-  useEffect(() => {
-    if (remainingSeconds === 0) {
-      return;
-    }
-    const timer = setTimeout(
-      () => setRemainingSeconds(remainingSeconds - 1),
-      1000,
-    );
-    return () => clearTimeout(timer);
-  }, [remainingSeconds]);
+  const {remainingSeconds, restartCountdown} =
+    useCountdown(RESEND_DELAY_SECONDS);
 
   function resendCode(): void {
     mutate(email, {
       onError: dialogs.showError,
       onSuccess() {
         dialogs.showToast('We sent a new code');
-        setRemainingSeconds(RESEND_DELAY_SECONDS);
+        restartCountdown();
         onSent();
       },
     });
