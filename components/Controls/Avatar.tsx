@@ -17,6 +17,9 @@ export default function Avatar({member, size = 36}: Props) {
     <View aria-hidden style={[styles.circle, dimensions]}>
       {member.avatarUrl ? (
         <Image
+          // The key stops a recycled list cell from showing its previous image.
+          key={member.avatarUrl}
+          accessibilityIgnoresInvertColors
           source={{uri: getMediaUrl(member.avatarUrl)}}
           style={dimensions}
         />

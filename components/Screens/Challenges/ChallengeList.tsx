@@ -33,7 +33,10 @@ export default function ChallengeList() {
         key={filter}
         query={query}
         keyExtractor={challenge => challenge.id}
-        renderItem={({item}) => <ChallengeCard challenge={item} />}
+        // The key stops a recycled cell from inheriting a bar's fill or a pending request.
+        renderItem={({item}) => (
+          <ChallengeCard key={item.id} challenge={item} />
+        )}
         skeleton={<SkeletonStack heights={[172, 172, 172]} />}
         emptyState={
           <EmptyChallengeList

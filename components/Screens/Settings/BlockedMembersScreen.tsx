@@ -17,7 +17,10 @@ export default function BlockedMembersScreen() {
       <PagedList
         query={blockedMembers}
         keyExtractor={member => member.id}
-        renderItem={({item}) => <BlockedMemberRow member={item} />}
+        // The key stops a recycled cell from inheriting a pending request.
+        renderItem={({item}) => (
+          <BlockedMemberRow key={item.id} member={item} />
+        )}
         ListHeaderComponent={
           blockedMembers.items?.length ? (
             <AppText color="textSecondary" style={styles.explanation}>
