@@ -4,7 +4,7 @@ import {faCircleUser} from '@fortawesome/free-solid-svg-icons/faCircleUser';
 import {faImages} from '@fortawesome/free-solid-svg-icons/faImages';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {useOpenDrawingForm} from '../../lib/Hooks/useOpenDrawingForm';
 import {radius, spacing} from '../../styles/layout';
 import {createThemedStyles} from '../../styles/theme';
@@ -20,6 +20,8 @@ const TAB_ICONS = {
   Gallery: faCircleUser,
 };
 const POST_BUTTON_INDEX = 2;
+// iOS has no trait for `tab`, so VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export default function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const styles = useStyles();
@@ -42,7 +44,7 @@ export default function TabBar({state, navigation, insets}: BottomTabBarProps) {
     return (
       <Touchable
         key={route.key}
-        role="tab"
+        role={TAB_ROLE}
         aria-selected={isSelected}
         onPress={selectTab}
         style={styles.tab}>
@@ -62,7 +64,7 @@ export default function TabBar({state, navigation, insets}: BottomTabBarProps) {
     <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
       {tabs.slice(0, POST_BUTTON_INDEX)}
       <Touchable
-        role="tab"
+        role={TAB_ROLE}
         aria-selected={false}
         onPress={openDrawingForm}
         style={styles.tab}>
