@@ -20,7 +20,7 @@ test("blocking removes the member's drawings from their gallery and the feed", a
   await launchAtGallery(app, 'artist', viewer);
   await app.getButton('Toadstools').waitFor();
 
-  await app.pressButton('More');
+  await app.pressButton('Gallery options');
   await app.pressButton('Block');
   await app.getText('Block artist?').waitFor();
   await app.pressButton('Block');

@@ -109,7 +109,7 @@ test.describe('in an empty community', () => {
   test('the empty feed sends a visitor to sign-up', async ({app}) => {
     await app.launchApp();
 
-    await app.pressButton('Post a drawing');
+    await app.pressButton('Post drawing');
 
     await expect(app.getField('Email')).toBeVisible();
   });

@@ -96,14 +96,14 @@ test('a saved gallery says "Not found" once its member is deleted', async ({
   await launchAtGallery(app, 'artist');
 
   await expect(app.getText('Not found')).toBeVisible();
-  await expect(app.getButton('More')).toBeHidden();
+  await expect(app.getButton('Gallery options')).toBeHidden();
 });
 
 test('a member reports another from their gallery', async ({api, app}) => {
   const {profile} = await api.createMember('spammer');
   await launchAtGallery(app, 'spammer', await api.signIn(MEMBER_EMAIL));
 
-  await app.pressButton('More');
+  await app.pressButton('Gallery options');
   await app.pressButton('Report');
   await app.selectToggle(/Spam/);
   await app.pressButton('Send report');

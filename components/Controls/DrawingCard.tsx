@@ -3,14 +3,13 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {formatCompactCount, formatQuantity} from '../../lib/Helpers/textHelper';
-import {useMediaUrl} from '../../lib/Hooks/useMediaUrl';
 import {spacing} from '../../styles/layout';
 import type {DrawingResponse} from '../../types/ApiSchema';
 import AppText from './AppText';
-import Artwork from './Artwork';
 import Card from './Card';
 import Icon from './Icon';
 import LikeButton from './LikeButton';
+import Thumbnail from './Thumbnail';
 import Touchable from './Touchable';
 
 export const CARD_IMAGE_ASPECT_RATIO = 0.94;
@@ -21,7 +20,6 @@ interface Props {
 
 function DrawingCard({drawing}: Props) {
   const navigation = useNavigation();
-  const getMediaUrl = useMediaUrl();
   const {artist, commentCount, title} = drawing;
 
   function openDrawing(): void {
@@ -33,11 +31,7 @@ function DrawingCard({drawing}: Props) {
       <Touchable
         aria-label={`${title || 'Untitled drawing'} by ${artist.handle}, ${formatQuantity(commentCount, 'comment')}`}
         onPress={openDrawing}>
-        <Artwork
-          uri={getMediaUrl(drawing.thumbnailKey)}
-          averageColor={drawing.averageColor}
-          style={styles.artwork}
-        />
+        <Thumbnail drawing={drawing} style={styles.thumbnail} />
       </Touchable>
       {/* The footer extends the image's target. A screen reader stops only at its like button. */}
       <Pressable
@@ -70,7 +64,7 @@ export default memo(DrawingCard);
 
 const styles = StyleSheet.create({
   card: {flexGrow: 1, margin: spacing.gap / 2, padding: 0},
-  artwork: {aspectRatio: CARD_IMAGE_ASPECT_RATIO},
+  thumbnail: {aspectRatio: CARD_IMAGE_ASPECT_RATIO},
   // On a narrow card or with large text, the counts wrap below the handle.
   footer: {
     flexDirection: 'row',

@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
-import {useMediaUrl} from '../../lib/Hooks/useMediaUrl';
+import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {radius, spacing} from '../../styles/layout';
-import Artwork from './Artwork';
 import Pill from './Pill';
+import Thumbnail from './Thumbnail';
 import Touchable from './Touchable';
 
 interface Props {
@@ -21,7 +20,6 @@ interface Props {
 /** A square thumbnail that opens its drawing. */
 function DrawingTile({drawing, style}: Props) {
   const navigation = useNavigation();
-  const getMediaUrl = useMediaUrl();
   const title = drawing.title || 'Untitled drawing';
   const isRemoved = drawing.status === 'removed';
   return (
@@ -29,12 +27,9 @@ function DrawingTile({drawing, style}: Props) {
       aria-label={isRemoved ? `${title}, removed` : title}
       onPress={() => navigation.navigate('Drawing', {drawingId: drawing.id})}
       style={style}>
-      <Artwork
-        uri={getMediaUrl(drawing.thumbnailKey)}
-        averageColor={drawing.averageColor}
-        style={styles.artwork}>
+      <Thumbnail drawing={drawing} style={styles.thumbnail}>
         {isRemoved && <Pill label="Removed" tone="danger" />}
-      </Artwork>
+      </Thumbnail>
     </Touchable>
   );
 }
@@ -42,7 +37,7 @@ function DrawingTile({drawing, style}: Props) {
 export default memo(DrawingTile);
 
 const styles = StyleSheet.create({
-  artwork: {
+  thumbnail: {
     aspectRatio: 1,
     alignItems: 'flex-start',
     padding: spacing.tight,

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {fitContainer, type Size} from 'react-native-zoom-toolkit';
 import {describeDrawing} from '../../lib/Helpers/drawingDetailHelper';
-import {useMediaUrl} from '../../lib/Hooks/useMediaUrl';
 import type {DrawingResponse} from '../../types/ApiSchema';
 import Artwork from './Artwork';
+import Thumbnail from './Thumbnail';
 
 interface Props {
   drawing: DrawingResponse;
@@ -15,15 +15,14 @@ export default function FullArtwork({drawing, frameSize}: Props) {
   const getMediaUrl = useMediaUrl();
   return (
     <View accessible role="img" aria-label={describeDrawing(drawing)}>
-      <Artwork
-        uri={getMediaUrl(drawing.thumbnailKey)}
-        averageColor={drawing.averageColor}
+      <Thumbnail
+        drawing={drawing}
         style={fitContainer(drawing.width / drawing.height, frameSize)}>
         <Artwork
           uri={getMediaUrl(drawing.imageKey)}
           style={StyleSheet.absoluteFill}
         />
-      </Artwork>
+      </Thumbnail>
     </View>
   );
 }

@@ -1,17 +1,15 @@
-import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import AppText from './AppText';
 import Button from './Button';
-import IconCircle from './IconCircle';
+import FeatureRow, {type Feature} from './FeatureRow';
 import ListGroup from './ListGroup';
-import ListRow from './ListRow';
 import SamplePrints from './SamplePrints';
 import ScreenScrollView from './ScreenScrollView';
 
 interface Props {
   title: string;
-  benefits: {icon: IconDefinition; label: string; description: string}[];
+  benefits: Feature[];
 }
 
 /** The body of a members-only tab for a visitor. */
@@ -24,13 +22,8 @@ export default function JoinPrompt({title, benefits}: Props) {
         {title}
       </AppText>
       <ListGroup>
-        {benefits.map(({icon, label, description}) => (
-          <ListRow
-            key={label}
-            leading={<IconCircle icon={icon} size={40} />}
-            label={label}
-            description={description}
-          />
+        {benefits.map(benefit => (
+          <FeatureRow key={benefit.label} {...benefit} />
         ))}
       </ListGroup>
       <Button label="Join" onPress={() => navigation.navigate('SignIn')} />

@@ -1,22 +1,17 @@
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import {useForm} from 'react-hook-form';
-import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 import {getHandleConfirmationError} from '../../lib/Helpers/deleteAccountHelper';
 import {getErrorMessage} from '../../lib/Helpers/errorMessageHelper';
 import {useDeleteAccount} from '../../lib/Hooks/useDeleteAccount';
 import {useServices} from '../../lib/Hooks/useServices';
 import {useMember} from '../../lib/Hooks/useViewer';
-import {spacing} from '../../styles/layout';
 import AppText from '../Controls/AppText';
 import Button from '../Controls/Button';
 import Callout from '../Controls/Callout';
+import FormScreen from '../Controls/FormScreen';
 import FormTextField from '../Controls/FormTextField';
-import InlineError from '../Controls/InlineError';
 import ListGroup from '../Controls/ListGroup';
-import Screen from '../Controls/Screen';
-import ScreenHeader from '../Controls/ScreenHeader';
-import ScreenScrollView from '../Controls/ScreenScrollView';
 import DataExportRow from '../Screens/Settings/DataExportRow';
 
 export default function DeleteAccountModal() {
@@ -28,9 +23,8 @@ export default function DeleteAccountModal() {
   );
   const {control, handleSubmit} = useForm({defaultValues: {typedHandle: ''}});
 
-  const footer = (
+  const submitButton = (
     <>
-      <InlineError message={error && getErrorMessage(error)} />
       {isExporting && (
         <AppText variant="secondary" color="textSecondary" align="center">
           Let your download finish first.
@@ -46,38 +40,33 @@ export default function DeleteAccountModal() {
     </>
   );
   return (
-    <Screen
-      header={<ScreenHeader title="Delete account" isModal />}
-      footer={footer}>
-      <ScreenScrollView contentContainerStyle={styles.content}>
-        <Callout
-          icon={faTriangleExclamation}
-          tone="danger"
-          title="This can't be undone"
-          message="Your drawings, comments, likes, streak and challenges are deleted, with any drawing still waiting to upload."
-        />
-        <AppText color="textSecondary">
-          You leave the prize draw, and someone else can take your handle.
-        </AppText>
-        <FormTextField
-          control={control}
-          name="typedHandle"
-          label={`Type ${handle} to confirm`}
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          returnKeyType="done"
-          requiredMessage="Type your handle first"
-          validateText={text => getHandleConfirmationError(text, handle)}
-        />
-        <ListGroup title="Want a copy first?">
-          <DataExportRow />
-        </ListGroup>
-      </ScreenScrollView>
-    </Screen>
+    <FormScreen
+      title="Delete account"
+      errorMessage={error && getErrorMessage(error)}
+      submitButton={submitButton}>
+      <Callout
+        icon={faTriangleExclamation}
+        tone="danger"
+        title="This can't be undone"
+        message="Your drawings, comments, likes, streak and challenges are deleted, with any drawing still waiting to upload."
+      />
+      <AppText color="textSecondary">
+        You leave the prize draw, and someone else can take your handle.
+      </AppText>
+      <FormTextField
+        control={control}
+        name="typedHandle"
+        label={`Type ${handle} to confirm`}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+        requiredMessage="Type your handle first"
+        validateText={text => getHandleConfirmationError(text, handle)}
+      />
+      <ListGroup title="Want a copy first?">
+        <DataExportRow />
+      </ListGroup>
+    </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {gap: spacing.gutter},
-});

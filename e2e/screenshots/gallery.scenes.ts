@@ -81,7 +81,7 @@ test("another member's gallery", async ({api, app, page}) => {
   await launchAtGallery(app, 'petal_pusher', await api.signIn(MEMBER_EMAIL));
   await captureScreen(page, 'gallery-other-member');
 
-  await app.pressButton('More');
+  await app.pressButton('Gallery options');
   await app.pressButton('Block');
   await captureScreen(page, 'gallery-block-confirmation');
 

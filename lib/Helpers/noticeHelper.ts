@@ -29,10 +29,10 @@ export function getNoticeText(notice: NoticeResponse): NoticeText {
     case 'drawing_removed':
       return {
         subject: title ?? 'Your drawing',
-        predicate: 'was removed by a moderator',
+        predicate: 'was removed by an admin',
       };
     case 'comment_removed':
-      return {subject: 'Your comment', predicate: 'was removed by a moderator'};
+      return {subject: 'Your comment', predicate: 'was removed by an admin'};
     case 'prize_draw_won':
       return {
         subject: 'You won',

@@ -34,3 +34,10 @@ export function useToday(): UseQueryResult<TodayResponse> {
     ),
   });
 }
+
+/** Returns a function that refetches today and the calendar's earlier months. */
+export function useProgressRefresh(): () => Promise<void> {
+  const {queryClient} = useServices();
+  return () =>
+    queryClient.invalidateQueries({queryKey: queryKeys.progress.all});
+}

@@ -1,6 +1,6 @@
-import {type ReactNode, useRef} from 'react';
-import {Controller, type UseFormReturn, useFormState} from 'react-hook-form';
-import {type ScrollView, StyleSheet} from 'react-native';
+import {useRef, type ReactNode} from 'react';
+import {Controller, useFormState, type UseFormReturn} from 'react-hook-form';
+import type {ScrollView} from 'react-native';
 import {
   buildChallengeRequest,
   type ChallengeFormValues,
@@ -9,7 +9,6 @@ import {getErrorMessage} from '../../../lib/Helpers/errorMessageHelper';
 import {TEXT_LIMITS} from '../../../lib/Helpers/textHelper';
 import type {ChallengeMutation} from '../../../lib/Hooks/useChallengeMutations';
 import {useDiscardGuard} from '../../../lib/Hooks/useDiscardGuard';
-import {spacing} from '../../../styles/layout';
 import type {
   ChallengeCreation,
   ChallengeResponse,
@@ -17,11 +16,8 @@ import type {
 } from '../../../types/ApiSchema';
 import Button from '../../Controls/Button';
 import Field from '../../Controls/Field';
+import FormScreen from '../../Controls/FormScreen';
 import FormTextField from '../../Controls/FormTextField';
-import InlineError from '../../Controls/InlineError';
-import Screen from '../../Controls/Screen';
-import ScreenHeader from '../../Controls/ScreenHeader';
-import ScreenScrollView from '../../Controls/ScreenScrollView';
 import ToggleGroup from '../../Controls/ToggleGroup';
 import DateRangeFields from './DateRangeFields';
 import TargetField from './TargetField';
@@ -76,64 +72,55 @@ export default function ChallengeForm({
   }
 
   return (
-    <Screen
-      header={<ScreenHeader title={title} isModal />}
-      footer={
-        <>
-          <InlineError message={error && getErrorMessage(error)} />
-          <Button
-            label={submitLabel}
-            isLoading={isPending}
-            onPress={form.handleSubmit(saveChallenge, revealDateError)}
-          />
-        </>
-      }>
-      <ScreenScrollView
-        scrollRef={scrollRef}
-        onContentSizeChange={revealDateError}
-        contentContainerStyle={styles.content}>
-        {children}
-        <FormTextField
-          control={control}
-          name="name"
-          label="Name"
-          placeholder="Fifty hands"
-          characterLimit={TEXT_LIMITS.challengeName}
-          requiredMessage="Give your challenge a name"
-          hint={
-            isCompleted
-              ? 'A completed challenge keeps its target and dates.'
-              : undefined
-          }
-          returnKeyType="done"
+    <FormScreen
+      title={title}
+      errorMessage={error && getErrorMessage(error)}
+      scrollRef={scrollRef}
+      onContentSizeChange={revealDateError}
+      submitButton={
+        <Button
+          label={submitLabel}
+          isLoading={isPending}
+          onPress={form.handleSubmit(saveChallenge, revealDateError)}
         />
-        {!isCompleted && (
-          <>
-            <Field label="What counts">
-              <Controller
-                control={control}
-                name="type"
-                rules={{deps: 'endDate'}}
-                render={({field}) => (
-                  <ToggleGroup
-                    label="What counts"
-                    options={TYPE_OPTIONS}
-                    value={field.value}
-                    onChange={field.onChange}
-                    isStretched
-                  />
-                )}
-              />
-            </Field>
-            <TargetField control={control} />
-            <DateRangeFields control={control} />
-          </>
-        )}
-      </ScreenScrollView>
-    </Screen>
+      }>
+      {children}
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Fifty hands"
+        characterLimit={TEXT_LIMITS.challengeName}
+        requiredMessage="Give your challenge a name"
+        hint={
+          isCompleted
+            ? 'A completed challenge keeps its target and dates.'
+            : undefined
+        }
+        returnKeyType="done"
+      />
+      {!isCompleted && (
+        <>
+          <Field label="What counts">
+            <Controller
+              control={control}
+              name="type"
+              rules={{deps: 'endDate'}}
+              render={({field}) => (
+                <ToggleGroup
+                  label="What counts"
+                  options={TYPE_OPTIONS}
+                  value={field.value}
+                  onChange={field.onChange}
+                  isStretched
+                />
+              )}
+            />
+          </Field>
+          <TargetField control={control} />
+          <DateRangeFields control={control} />
+        </>
+      )}
+    </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {gap: spacing.gutter},
-});

@@ -8,11 +8,11 @@ import type {
   PostTargets,
   TargetSelection,
 } from '../../../lib/Helpers/drawingFormHelper';
-import CheckboxRow from '../../Controls/CheckboxRow';
 import Field from '../../Controls/Field';
 import Icon from '../../Controls/Icon';
 import ListGroup from '../../Controls/ListGroup';
 import ListRow from '../../Controls/ListRow';
+import CheckboxRow from './CheckboxRow';
 
 interface Props {
   targets: PostTargets;

@@ -20,12 +20,11 @@ import type {
 } from '../../../types/Uploads';
 import Button from '../../Controls/Button';
 import Callout from '../../Controls/Callout';
+import FormScreen from '../../Controls/FormScreen';
 import FormTextField from '../../Controls/FormTextField';
-import InlineError from '../../Controls/InlineError';
 import PhotoAccessDenied from '../../Controls/PhotoAccessDenied';
 import Screen from '../../Controls/Screen';
 import ScreenHeader from '../../Controls/ScreenHeader';
-import ScreenScrollView from '../../Controls/ScreenScrollView';
 import CountsForField from './CountsForField';
 import DrawingImageField from './DrawingImageField';
 import UploadingStep from './UploadingStep';
@@ -84,7 +83,6 @@ export default function DrawingForm({
     }
   }
 
-  /** It is shown beside the button, because its field may be scrolled out of view. */
   function getSubmitError(): string | null {
     if (!image) {
       return 'Add a picture of your drawing first.';
@@ -97,65 +95,60 @@ export default function DrawingForm({
       : null;
   }
 
-  const header = <ScreenHeader title={TITLE} isModal />;
   if (imageSelection.deniedSource) {
     return <PhotoAccessDenied title={TITLE} selection={imageSelection} />;
   }
   if (record) {
     return (
-      <Screen header={header}>
+      <Screen header={<ScreenHeader title={TITLE} isModal />}>
         <UploadingStep record={record} />
       </Screen>
     );
   }
   return (
-    <Screen
-      header={header}
-      footer={
-        <>
-          {formState.isSubmitted && <InlineError message={getSubmitError()} />}
-          <Button
-            label="Post"
-            isLoading={isStoring}
-            isDisabled={member.isSuspended}
-            onPress={handleSubmit(submitDrawing)}
-          />
-        </>
+    <FormScreen
+      title={TITLE}
+      errorMessage={formState.isSubmitted ? getSubmitError() : null}
+      submitButton={
+        <Button
+          label="Post"
+          isLoading={isStoring}
+          isDisabled={member.isSuspended}
+          onPress={handleSubmit(submitDrawing)}
+        />
       }>
-      <ScreenScrollView>
-        {member.isSuspended && (
-          <Callout
-            icon={faBan}
-            tone="danger"
-            title="Posting is paused"
-            message={ERROR_MESSAGES.account_suspended}
-          />
-        )}
-        <DrawingImageField selection={imageSelection} />
-        <FormTextField
-          control={control}
-          name="title"
-          label="Title"
-          placeholder="Optional"
-          characterLimit={TEXT_LIMITS.title}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('caption')}
+      {member.isSuspended && (
+        <Callout
+          icon={faBan}
+          tone="danger"
+          title="Posting is paused"
+          message={ERROR_MESSAGES.account_suspended}
         />
-        <FormTextField
-          control={control}
-          name="caption"
-          label="Caption"
-          placeholder="What did you use? What did you notice?"
-          characterLimit={TEXT_LIMITS.caption}
-          multiline
-        />
-        <CountsForField
-          targets={targets}
-          selection={selection}
-          onChange={changeSelection}
-        />
-      </ScreenScrollView>
-    </Screen>
+      )}
+      <DrawingImageField selection={imageSelection} />
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="Optional"
+        characterLimit={TEXT_LIMITS.title}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('caption')}
+      />
+      <FormTextField
+        control={control}
+        name="caption"
+        label="Caption"
+        placeholder="What did you use? What did you notice?"
+        characterLimit={TEXT_LIMITS.caption}
+        multiline
+      />
+      <CountsForField
+        targets={targets}
+        selection={selection}
+        onChange={changeSelection}
+      />
+    </FormScreen>
   );
 }

@@ -2,21 +2,15 @@ import {StyleSheet, View} from 'react-native';
 import {sortEarnedFirst} from '../../../lib/Helpers/achievementHelper';
 import {useAchievements} from '../../../lib/Hooks/useAchievements';
 import {spacing} from '../../../styles/layout';
-import ErrorState from '../../Controls/ErrorState';
+import QueryFallback from '../../Controls/QueryFallback';
 import Screen from '../../Controls/Screen';
 import ScreenHeader from '../../Controls/ScreenHeader';
 import ScreenScrollView from '../../Controls/ScreenScrollView';
-import SkeletonStack from '../../Controls/SkeletonStack';
 import AchievementCard from './AchievementCard';
 import AchievementSummary from './AchievementSummary';
 
 export default function AchievementsScreen() {
   const {data: achievements, error, refetch} = useAchievements();
-  const unloadedState = error ? (
-    <ErrorState error={error} onRetry={refetch} />
-  ) : (
-    <SkeletonStack heights={[76, 170, 170, 170]} />
-  );
   return (
     <Screen header={<ScreenHeader title="Achievements" />}>
       <ScreenScrollView onRefresh={refetch}>
@@ -33,7 +27,11 @@ export default function AchievementsScreen() {
             </View>
           </>
         ) : (
-          unloadedState
+          <QueryFallback
+            error={error}
+            onRetry={refetch}
+            skeletonHeights={[76, 170, 170, 170]}
+          />
         )}
       </ScreenScrollView>
     </Screen>

@@ -1,12 +1,11 @@
 import {faBell} from '@fortawesome/free-solid-svg-icons/faBell';
 import {StyleSheet} from 'react-native';
 import {useNotices} from '../../../lib/Hooks/useNotices';
-import {useOpenDrawingForm} from '../../../lib/Hooks/useOpenDrawingForm';
 import {useUnreadNoticeIds} from '../../../lib/Hooks/useUnreadNoticeIds';
-import Button from '../../Controls/Button';
 import EmptyState from '../../Controls/EmptyState';
 import MemberRowsSkeleton from '../../Controls/MemberRowsSkeleton';
 import PagedList from '../../Controls/PagedList';
+import PostDrawingButton from '../../Controls/PostDrawingButton';
 import Screen from '../../Controls/Screen';
 import ScreenHeader from '../../Controls/ScreenHeader';
 import {NOTICE_ICON_SIZE} from './NoticeIcon';
@@ -15,7 +14,6 @@ import NoticeRow from './NoticeRow';
 export default function ActivityScreen() {
   const notices = useNotices();
   const unreadIds = useUnreadNoticeIds(notices.items);
-  const openDrawingForm = useOpenDrawingForm();
   return (
     <Screen header={<ScreenHeader title="Activity" />}>
       <PagedList
@@ -32,7 +30,7 @@ export default function ActivityScreen() {
             icon={faBell}
             title="All quiet for now"
             message="When someone likes or comments on your drawings, you'll see it here.">
-            <Button label="Post drawing" onPress={openDrawingForm} />
+            <PostDrawingButton />
           </EmptyState>
         }
         contentContainerStyle={styles.list}

@@ -3,13 +3,12 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {getNoticeText} from '../../../lib/Helpers/noticeHelper';
 import {useElapsedTime} from '../../../lib/Hooks/useElapsedTime';
-import {useMediaUrl} from '../../../lib/Hooks/useMediaUrl';
 import {useServices} from '../../../lib/Hooks/useServices';
 import {radius, spacing} from '../../../styles/layout';
 import {createThemedStyles} from '../../../styles/theme';
 import type {NoticeResponse} from '../../../types/ApiSchema';
 import AppText from '../../Controls/AppText';
-import Artwork from '../../Controls/Artwork';
+import Thumbnail from '../../Controls/Thumbnail';
 import Touchable from '../../Controls/Touchable';
 import NoticeIcon from './NoticeIcon';
 
@@ -22,7 +21,6 @@ function NoticeRow({notice, isUnread}: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
   const {dialogs} = useServices();
-  const getMediaUrl = useMediaUrl();
   const elapsedTime = useElapsedTime(notice.createdAt);
   const {commentBody, drawing, month} = notice;
   const {subject, predicate} = getNoticeText(notice);
@@ -63,13 +61,7 @@ function NoticeRow({notice, isUnread}: Props) {
           </AppText>
         )}
       </View>
-      {drawing && (
-        <Artwork
-          uri={getMediaUrl(drawing.thumbnailKey)}
-          averageColor={drawing.averageColor}
-          style={styles.thumbnail}
-        />
-      )}
+      {drawing && <Thumbnail drawing={drawing} style={styles.thumbnail} />}
     </Touchable>
   );
 }

@@ -4,11 +4,10 @@ import {StyleSheet, View} from 'react-native';
 import {getChallengeState} from '../../../lib/Helpers/challengeHelper';
 import {formatChallengeProgress} from '../../../lib/Helpers/challengeTextHelper';
 import {useLocalDate} from '../../../lib/Hooks/useLocalDate';
-import {useMediaUrl} from '../../../lib/Hooks/useMediaUrl';
 import {radius, spacing} from '../../../styles/layout';
 import type {ChallengeResponse} from '../../../types/ApiSchema';
-import Artwork from '../../Controls/Artwork';
 import Card from '../../Controls/Card';
+import Thumbnail from '../../Controls/Thumbnail';
 import Touchable from '../../Controls/Touchable';
 import ChallengeProgress from './ChallengeProgress';
 import EndedChallengeActions from './EndedChallengeActions';
@@ -19,7 +18,6 @@ interface Props {
 
 function ChallengeCard({challenge}: Props) {
   const navigation = useNavigation();
-  const getMediaUrl = useMediaUrl();
   const state = getChallengeState(challenge, useLocalDate());
   const {id: challengeId, name, latestDrawings} = challenge;
   return (
@@ -32,11 +30,7 @@ function ChallengeCard({challenge}: Props) {
           <View style={styles.thumbnailRow}>
             {latestDrawings.map(drawing => (
               <View key={drawing.id} style={styles.thumbnailCell}>
-                <Artwork
-                  uri={getMediaUrl(drawing.thumbnailKey)}
-                  averageColor={drawing.averageColor}
-                  style={styles.thumbnail}
-                />
+                <Thumbnail drawing={drawing} style={styles.thumbnail} />
               </View>
             ))}
           </View>

@@ -1,5 +1,4 @@
 import {faBoxArchive} from '@fortawesome/free-solid-svg-icons/faBoxArchive';
-import {faEllipsis} from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import {faPause} from '@fortawesome/free-solid-svg-icons/faPause';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
@@ -7,17 +6,15 @@ import {useNavigation} from '@react-navigation/native';
 import {acceptsPost} from '../../../lib/Helpers/challengeHelper';
 import {useChallengeActions} from '../../../lib/Hooks/useChallengeActions';
 import {useLocalDate} from '../../../lib/Hooks/useLocalDate';
-import {useServices} from '../../../lib/Hooks/useServices';
 import type {MenuAction} from '../../../lib/Services/dialogService';
 import type {ChallengeResponse} from '../../../types/ApiSchema';
-import IconButton from '../../Controls/IconButton';
+import MenuButton from '../../Controls/MenuButton';
 
 interface Props {
   challenge: ChallengeResponse;
 }
 
 export default function ChallengeMenuButton({challenge}: Props) {
-  const {dialogs} = useServices();
   const navigation = useNavigation();
   const localDate = useLocalDate();
   const {archiveChallenge, deleteChallenge, isPending, pauseChallenge} =
@@ -27,35 +24,32 @@ export default function ChallengeMenuButton({challenge}: Props) {
     navigation.navigate('ChallengeForm', {challengeId: challenge.id});
   }
 
-  function showMenu(): void {
-    const actions: MenuAction[] = [
-      {label: 'Edit challenge', icon: faPen, onPress: openForm},
-    ];
-    if (acceptsPost(challenge, localDate)) {
-      actions.push({label: 'Pause', icon: faPause, onPress: pauseChallenge});
-    }
-    if (challenge.status !== 'archived') {
-      actions.push({
-        label: 'Archive',
-        icon: faBoxArchive,
-        onPress: archiveChallenge,
-      });
-    }
-    actions.push({
-      label: 'Delete challenge',
-      icon: faTrash,
-      isDestructive: true,
-      onPress: deleteChallenge,
-    });
-    dialogs.showMenu(challenge.name, actions);
+  const actions: MenuAction[] = [
+    {label: 'Edit challenge', icon: faPen, onPress: openForm},
+  ];
+  if (acceptsPost(challenge, localDate)) {
+    actions.push({label: 'Pause', icon: faPause, onPress: pauseChallenge});
   }
+  if (challenge.status !== 'archived') {
+    actions.push({
+      label: 'Archive',
+      icon: faBoxArchive,
+      onPress: archiveChallenge,
+    });
+  }
+  actions.push({
+    label: 'Delete challenge',
+    icon: faTrash,
+    isDestructive: true,
+    onPress: deleteChallenge,
+  });
 
   return (
-    <IconButton
-      icon={faEllipsis}
+    <MenuButton
       label="Challenge options"
       isDisabled={isPending}
-      onPress={showMenu}
+      menuTitle={challenge.name}
+      actions={actions}
     />
   );
 }

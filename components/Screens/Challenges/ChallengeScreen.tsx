@@ -2,21 +2,16 @@ import {faBullseye} from '@fortawesome/free-solid-svg-icons/faBullseye';
 import {hasErrorCode} from '../../../lib/Helpers/errorHelper';
 import {useChallenge} from '../../../lib/Hooks/useChallenges';
 import type {RootScreenProps} from '../../../types/Navigation';
-import Button from '../../Controls/Button';
-import EmptyState from '../../Controls/EmptyState';
-import ErrorState from '../../Controls/ErrorState';
+import NotFoundState from '../../Controls/NotFoundState';
+import QueryFallback from '../../Controls/QueryFallback';
 import Screen from '../../Controls/Screen';
 import ScreenHeader from '../../Controls/ScreenHeader';
 import ScreenScrollView from '../../Controls/ScreenScrollView';
-import SkeletonStack from '../../Controls/SkeletonStack';
 import ChallengeFooter from './ChallengeFooter';
 import ChallengeGrid from './ChallengeGrid';
 import ChallengeMenuButton from './ChallengeMenuButton';
 
-export default function ChallengeScreen({
-  navigation,
-  route,
-}: RootScreenProps<'Challenge'>) {
+export default function ChallengeScreen({route}: RootScreenProps<'Challenge'>) {
   const {
     data: challenge,
     error,
@@ -42,16 +37,17 @@ export default function ChallengeScreen({
   return (
     <Screen header={<ScreenHeader title="Challenge" />}>
       <ScreenScrollView>
-        {!error && <SkeletonStack heights={[110, 200, 120]} />}
-        {error && !isNotFound && <ErrorState error={error} onRetry={refetch} />}
-        {isNotFound && (
-          <EmptyState
+        {isNotFound ? (
+          <NotFoundState
             icon={faBullseye}
-            tone="neutral"
-            title="Not found"
-            message="This challenge has been deleted.">
-            <Button label="Go back" onPress={navigation.goBack} />
-          </EmptyState>
+            message="This challenge has been deleted."
+          />
+        ) : (
+          <QueryFallback
+            error={error}
+            onRetry={refetch}
+            skeletonHeights={[110, 200, 120]}
+          />
         )}
       </ScreenScrollView>
     </Screen>

@@ -1,9 +1,8 @@
 import {faBoxArchive} from '@fortawesome/free-solid-svg-icons/faBoxArchive';
-import {StyleSheet, View} from 'react-native';
 import {useChallengeActions} from '../../../lib/Hooks/useChallengeActions';
-import {spacing} from '../../../styles/layout';
 import type {ChallengeResponse} from '../../../types/ApiSchema';
 import Button from '../../Controls/Button';
+import ButtonRow from '../../Controls/ButtonRow';
 import ExtendChallengeButton from './ExtendChallengeButton';
 
 interface Props {
@@ -14,12 +13,8 @@ interface Props {
 export default function EndedChallengeActions({challenge, isCompact}: Props) {
   const {archiveChallenge, isPending} = useChallengeActions(challenge);
   return (
-    <View style={styles.row}>
-      <ExtendChallengeButton
-        challenge={challenge}
-        isCompact={isCompact}
-        style={styles.button}
-      />
+    <ButtonRow>
+      <ExtendChallengeButton challenge={challenge} isCompact={isCompact} />
       <Button
         label="Archive"
         icon={faBoxArchive}
@@ -27,13 +22,7 @@ export default function EndedChallengeActions({challenge, isCompact}: Props) {
         isCompact={isCompact}
         isLoading={isPending}
         onPress={archiveChallenge}
-        style={styles.button}
       />
-    </View>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small},
-  button: {flexGrow: 1},
-});

@@ -1,5 +1,5 @@
 import {faCalendarPlus} from '@fortawesome/free-solid-svg-icons/faCalendarPlus';
-import {type ComponentProps, useState} from 'react';
+import {useState, type ComponentProps} from 'react';
 import {
   getEarliestCompletionDate,
   getSuggestedEndDate,
@@ -12,7 +12,7 @@ import Button from '../../Controls/Button';
 
 interface Props extends Pick<
   ComponentProps<typeof Button>,
-  'isCompact' | 'style' | 'variant'
+  'isCompact' | 'variant'
 > {
   challenge: ChallengeResponse;
 }

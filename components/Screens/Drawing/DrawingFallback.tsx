@@ -1,13 +1,11 @@
 import {faImage} from '@fortawesome/free-solid-svg-icons/faImage';
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {hasErrorCode} from '../../../lib/Helpers/errorHelper';
 import type {DrawingQuery} from '../../../lib/Hooks/useDrawing';
 import {spacing} from '../../../styles/layout';
-import Button from '../../Controls/Button';
-import EmptyState from '../../Controls/EmptyState';
 import ErrorState from '../../Controls/ErrorState';
+import NotFoundState from '../../Controls/NotFoundState';
 import Screen from '../../Controls/Screen';
 import ScreenHeader from '../../Controls/ScreenHeader';
 import ScreenScrollView from '../../Controls/ScreenScrollView';
@@ -20,8 +18,6 @@ interface Props {
 
 /** The screen for a drawing that is loading, failed to load or does not exist. */
 export default function DrawingFallback({query: {error, refetch}}: Props) {
-  const navigation = useNavigation();
-
   function renderState(): ReactElement {
     // A mistyped link gives an id that fails validation.
     if (
@@ -29,13 +25,10 @@ export default function DrawingFallback({query: {error, refetch}}: Props) {
       hasErrorCode(error, 'validation_failed')
     ) {
       return (
-        <EmptyState
+        <NotFoundState
           icon={faImage}
-          tone="neutral"
-          title="Not found"
-          message="This drawing isn't here any more.">
-          <Button label="Go back" onPress={navigation.goBack} />
-        </EmptyState>
+          message="This drawing isn't here any more."
+        />
       );
     }
     if (error) {

@@ -1,4 +1,3 @@
-import {faEllipsis} from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import {useNavigation} from '@react-navigation/native';
@@ -10,7 +9,7 @@ import {useServices} from '../../../lib/Hooks/useServices';
 import {useViewer} from '../../../lib/Hooks/useViewer';
 import type {MenuAction} from '../../../lib/Services/dialogService';
 import type {DrawingResponse} from '../../../types/ApiSchema';
-import IconButton from '../../Controls/IconButton';
+import MenuButton from '../../Controls/MenuButton';
 
 interface Props {
   drawing: DrawingResponse;
@@ -57,16 +56,11 @@ export default function DrawingMenuButton({drawing}: Props) {
   ];
 
   return (
-    <IconButton
-      icon={faEllipsis}
+    <MenuButton
       label="Drawing options"
       isDisabled={deletion.isPending}
-      onPress={() =>
-        dialogs.showMenu(
-          drawing.title || 'Drawing',
-          isOwner ? ownerActions : reportActions,
-        )
-      }
+      menuTitle={drawing.title || 'Drawing'}
+      actions={isOwner ? ownerActions : reportActions}
     />
   );
 }

@@ -36,7 +36,7 @@ export default function DrawingSummary({drawing, onCommentPress}: Props) {
             icon={faEyeSlash}
             tone="danger"
             title="Removed"
-            message="A moderator removed this drawing. Only you can see it."
+            message="An admin removed this drawing. Only you can see it."
           />
         </View>
       )}

@@ -1,9 +1,7 @@
-import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
 import {faPalette} from '@fortawesome/free-solid-svg-icons/faPalette';
-import {useOpenDrawingForm} from '../../../lib/Hooks/useOpenDrawingForm';
 import type {FeedFilter} from '../../../types/ApiSchema';
-import Button from '../../Controls/Button';
 import EmptyState from '../../Controls/EmptyState';
+import PostDrawingButton from '../../Controls/PostDrawingButton';
 
 const MESSAGES: Record<FeedFilter, string> = {
   today: 'No drawings yet today. Yours could be the first.',
@@ -16,17 +14,12 @@ interface Props {
 }
 
 export default function EmptyFeed({filter}: Props) {
-  const openDrawingForm = useOpenDrawingForm();
   return (
     <EmptyState
       icon={faPalette}
       title="A blank page"
       message={MESSAGES[filter]}>
-      <Button
-        label="Post a drawing"
-        icon={faCamera}
-        onPress={openDrawingForm}
-      />
+      <PostDrawingButton />
     </EmptyState>
   );
 }

@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useViewer} from '../../../lib/Hooks/useViewer';
 import {spacing} from '../../../styles/layout';
-import ActivityButton from '../../Controls/ActivityButton';
 import Button from '../../Controls/Button';
-import Logo from '../../Controls/Logo';
 import TabHeader from '../../Controls/TabHeader';
+import ActivityButton from './ActivityButton';
+import Logo from './Logo';
 import StreakChip from './StreakChip';
 
 export default function FeedHeader() {

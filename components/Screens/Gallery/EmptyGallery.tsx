@@ -1,10 +1,9 @@
 import {faBan} from '@fortawesome/free-solid-svg-icons/faBan';
-import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
 import {faImages} from '@fortawesome/free-solid-svg-icons/faImages';
 import {useBlockMember} from '../../../lib/Hooks/useBlocks';
-import {useOpenDrawingForm} from '../../../lib/Hooks/useOpenDrawingForm';
 import Button from '../../Controls/Button';
 import EmptyState from '../../Controls/EmptyState';
+import PostDrawingButton from '../../Controls/PostDrawingButton';
 
 interface Props {
   handle: string;
@@ -13,7 +12,6 @@ interface Props {
 }
 
 export default function EmptyGallery({handle, isOwn, isBlocked}: Props) {
-  const openDrawingForm = useOpenDrawingForm();
   const {isPending, unblockMember} = useBlockMember();
 
   if (isOwn) {
@@ -22,11 +20,7 @@ export default function EmptyGallery({handle, isOwn, isBlocked}: Props) {
         icon={faImages}
         title="Room for your drawings"
         message="Everything you post collects here, month by month.">
-        <Button
-          label="Post a drawing"
-          icon={faCamera}
-          onPress={openDrawingForm}
-        />
+        <PostDrawingButton />
       </EmptyState>
     );
   }

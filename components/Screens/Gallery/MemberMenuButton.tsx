@@ -1,14 +1,12 @@
 import {faArrowUpFromBracket} from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import {faBan} from '@fortawesome/free-solid-svg-icons/faBan';
-import {faEllipsis} from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import {faFlag} from '@fortawesome/free-solid-svg-icons/faFlag';
 import {useNavigation} from '@react-navigation/native';
 import {hasErrorCode} from '../../../lib/Helpers/errorHelper';
 import {useBlockMember} from '../../../lib/Hooks/useBlocks';
 import {useGallery, useShareGallery} from '../../../lib/Hooks/useGallery';
-import {useServices} from '../../../lib/Hooks/useServices';
 import {useRequireMember, useViewer} from '../../../lib/Hooks/useViewer';
-import IconButton from '../../Controls/IconButton';
+import MenuButton from '../../Controls/MenuButton';
 
 interface Props {
   handle: string;
@@ -16,7 +14,6 @@ interface Props {
 
 /** Share, Report and Block, for another member's gallery. */
 export default function MemberMenuButton({handle}: Props) {
-  const {dialogs} = useServices();
   const navigation = useNavigation();
   const viewer = useViewer();
   const requireMember = useRequireMember();
@@ -57,10 +54,10 @@ export default function MemberMenuButton({handle}: Props) {
     },
   ];
   return (
-    <IconButton
-      icon={faEllipsis}
-      label="More"
-      onPress={() => dialogs.showMenu(gallery.handle, actions)}
+    <MenuButton
+      label="Gallery options"
+      menuTitle={gallery.handle}
+      actions={actions}
     />
   );
 }

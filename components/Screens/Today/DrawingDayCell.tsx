@@ -1,13 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import {type StyleProp, View, type ViewStyle} from 'react-native';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {getDayOfMonth} from '../../../lib/Helpers/dateHelper';
 import {describeDay} from '../../../lib/Helpers/todayTextHelper';
-import {useMediaUrl} from '../../../lib/Hooks/useMediaUrl';
 import {radius, spacing} from '../../../styles/layout';
 import {createThemedStyles} from '../../../styles/theme';
 import type {CalendarDrawing} from '../../../types/ApiSchema';
 import AppText from '../../Controls/AppText';
-import Artwork from '../../Controls/Artwork';
+import Thumbnail from '../../Controls/Thumbnail';
 import Touchable from '../../Controls/Touchable';
 
 interface Props {
@@ -20,17 +19,13 @@ interface Props {
 export default function DrawingDayCell({date, drawing, style}: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const getMediaUrl = useMediaUrl();
   return (
     <Touchable
       aria-label={describeDay(date, 'posted')}
       accessibilityHint="Opens the drawing"
       onPress={() => navigation.navigate('Drawing', {drawingId: drawing.id})}
       style={style}>
-      <Artwork
-        uri={getMediaUrl(drawing.thumbnailKey)}
-        averageColor={drawing.averageColor}
-        style={styles.artwork}>
+      <Thumbnail drawing={drawing} style={styles.thumbnail}>
         <View style={styles.dayNumber}>
           <AppText
             variant="caption"
@@ -39,13 +34,13 @@ export default function DrawingDayCell({date, drawing, style}: Props) {
             {getDayOfMonth(date)}
           </AppText>
         </View>
-      </Artwork>
+      </Thumbnail>
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  artwork: {flex: 1, alignItems: 'flex-start'},
+  thumbnail: {flex: 1, alignItems: 'flex-start'},
   dayNumber: {
     paddingHorizontal: spacing.tight,
     paddingVertical: 1,

@@ -1,15 +1,13 @@
-import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {
   getDrawingSuggestion,
   getOpenDayMessage,
 } from '../../../lib/Helpers/todayTextHelper';
-import {useOpenDrawingForm} from '../../../lib/Hooks/useOpenDrawingForm';
 import {useQueuedThemeDates} from '../../../lib/Hooks/useQueuedUploads';
 import {spacing} from '../../../styles/layout';
 import type {TodayResponse} from '../../../types/ApiSchema';
 import AppText from '../../Controls/AppText';
-import Button from '../../Controls/Button';
+import PostDrawingButton from '../../Controls/PostDrawingButton';
 
 interface Props {
   today: TodayResponse;
@@ -17,7 +15,6 @@ interface Props {
 }
 
 export default function OpenDayPrompt({today, style}: Props) {
-  const openDrawingForm = useOpenDrawingForm();
   const {label, subject} = getDrawingSuggestion(today);
   const message = getOpenDayMessage(today, useQueuedThemeDates());
   return (
@@ -30,14 +27,7 @@ export default function OpenDayPrompt({today, style}: Props) {
           {subject}
         </AppText>
       </View>
-      <Button
-        label="Post drawing"
-        variant="streak"
-        icon={faCamera}
-        isCompact
-        onPress={openDrawingForm}
-        style={styles.button}
-      />
+      <PostDrawingButton variant="streak" isCompact style={styles.button} />
       {message && (
         <AppText
           variant="secondary"

@@ -13,8 +13,8 @@ test.each([
     'citrus_88 commented on your drawing',
     {type: 'drawing_commented', drawing: {title: ''}},
   ],
-  ['“Fern” was removed by a moderator', {type: 'drawing_removed'}],
-  ['Your comment was removed by a moderator', {type: 'comment_removed'}],
+  ['“Fern” was removed by an admin', {type: 'drawing_removed'}],
+  ['Your comment was removed by an admin', {type: 'comment_removed'}],
   [
     "You won December's prize draw!",
     {type: 'prize_draw_won', month: '2026-12'},

@@ -1,10 +1,10 @@
 import {faBell} from '@fortawesome/free-solid-svg-icons/faBell';
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
-import {useNoticeSummary} from '../../lib/Hooks/useNotices';
-import {radius} from '../../styles/layout';
-import {createThemedStyles} from '../../styles/theme';
-import IconButton from './IconButton';
+import {useNoticeSummary} from '../../../lib/Hooks/useNotices';
+import {radius} from '../../../styles/layout';
+import {createThemedStyles} from '../../../styles/theme';
+import IconButton from '../../Controls/IconButton';
 
 /** The bell that opens Activity, with a mark while a notice is unread. */
 export default function ActivityButton() {

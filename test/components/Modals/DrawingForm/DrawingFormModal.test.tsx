@@ -1,9 +1,12 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import DrawingFormModal from '../../../components/Modals/DrawingForm/DrawingFormModal';
-import {renderScreen} from '../../support/renderScreen';
-import {createTestServices, MEMBER_PROFILE} from '../../support/testServices';
-import {buildToday} from '../../support/todayResponses';
-import {getUploads} from '../../support/uploadQueue';
+import DrawingFormModal from '../../../../components/Modals/DrawingForm/DrawingFormModal';
+import {renderScreen} from '../../../support/renderScreen';
+import {
+  createTestServices,
+  MEMBER_PROFILE,
+} from '../../../support/testServices';
+import {buildToday} from '../../../support/todayResponses';
+import {getUploads} from '../../../support/uploadQueue';
 
 const PALETTE_EMOJI = '\u{1F3A8}';
 

@@ -2,20 +2,21 @@ import {faEllipsis} from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import {faImage} from '@fortawesome/free-solid-svg-icons/faImage';
 import {faRotateRight} from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import {StyleSheet, View} from 'react-native';
-import {describeUpload} from '../../lib/Helpers/uploadTextHelper';
-import {useIsOffline} from '../../lib/Hooks/useIsOffline';
-import {useQueuedUploadActions} from '../../lib/Hooks/useQueuedUploadActions';
-import {useQueuedImage} from '../../lib/Hooks/useQueuedUploads';
-import {radius, spacing} from '../../styles/layout';
-import {createThemedStyles} from '../../styles/theme';
-import type {QueuedUpload} from '../../types/Uploads';
-import AppText from './AppText';
-import Button from './Button';
-import Card from './Card';
-import Icon from './Icon';
-import IconButton from './IconButton';
-import UploadImagePreview from './UploadImagePreview';
-import UploadProgressBar from './UploadProgressBar';
+import {describeUpload} from '../../../lib/Helpers/uploadTextHelper';
+import {useIsOffline} from '../../../lib/Hooks/useIsOffline';
+import {useQueuedUploadActions} from '../../../lib/Hooks/useQueuedUploadActions';
+import {useQueuedImage} from '../../../lib/Hooks/useQueuedUploads';
+import {radius, spacing} from '../../../styles/layout';
+import {createThemedStyles} from '../../../styles/theme';
+import type {QueuedUpload} from '../../../types/Uploads';
+import AppText from '../../Controls/AppText';
+import Button from '../../Controls/Button';
+import ButtonRow from '../../Controls/ButtonRow';
+import Card from '../../Controls/Card';
+import Icon from '../../Controls/Icon';
+import IconButton from '../../Controls/IconButton';
+import UploadImagePreview from '../../Controls/UploadImagePreview';
+import UploadProgressBar from '../../Controls/UploadProgressBar';
 
 interface Props {
   upload: QueuedUpload;
@@ -40,7 +41,7 @@ export default function QueuedUploadCard({upload}: Props) {
             <Icon icon={faImage} color="controlBorder" />
           )}
         </View>
-        <View accessible aria-live="polite" style={styles.flexible}>
+        <View accessible aria-live="polite" style={styles.text}>
           <AppText
             variant="bodyStrong"
             color={needsAction ? 'dangerText' : 'text'}>
@@ -68,21 +69,15 @@ export default function QueuedUploadCard({upload}: Props) {
         />
       )}
       {status === 'refused' && (
-        <View style={styles.row}>
+        <ButtonRow>
           <Button
             label="Discard"
             variant="secondary"
             isCompact
             onPress={actions.confirmDiscard}
-            style={styles.flexible}
           />
-          <Button
-            label="Edit"
-            isCompact
-            onPress={actions.editUpload}
-            style={styles.flexible}
-          />
-        </View>
+          <Button label="Edit" isCompact onPress={actions.editUpload} />
+        </ButtonRow>
       )}
     </Card>
   );
@@ -91,7 +86,7 @@ export default function QueuedUploadCard({upload}: Props) {
 const useStyles = createThemedStyles(colors => ({
   card: {padding: spacing.gap, gap: spacing.gap},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.gap},
-  flexible: {flex: 1},
+  text: {flex: 1},
   thumbnail: {
     width: 52,
     height: 52,

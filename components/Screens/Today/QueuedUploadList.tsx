@@ -1,4 +1,4 @@
-import {useQueuedUploads} from '../../lib/Hooks/useQueuedUploads';
+import {useQueuedUploads} from '../../../lib/Hooks/useQueuedUploads';
 import QueuedUploadCard from './QueuedUploadCard';
 
 /** One card for each drawing that is not posted yet. The parent spaces them. */

@@ -1,10 +1,10 @@
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {createThemedStyles} from '../../styles/theme';
-import Icon from './Icon';
-import ListRow from './ListRow';
-import Touchable from './Touchable';
+import {createThemedStyles} from '../../../styles/theme';
+import Icon from '../../Controls/Icon';
+import ListRow from '../../Controls/ListRow';
+import Touchable from '../../Controls/Touchable';
 
 interface Props {
   label: string;

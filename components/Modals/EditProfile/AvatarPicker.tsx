@@ -1,15 +1,15 @@
 import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import {View} from 'react-native';
-import type {ImageSelection} from '../../lib/Hooks/useImageSelection';
-import {useServices} from '../../lib/Hooks/useServices';
-import {radius, spacing} from '../../styles/layout';
-import {createThemedStyles} from '../../styles/theme';
-import AppText from './AppText';
-import Avatar from './Avatar';
-import IconCircle from './IconCircle';
-import Touchable from './Touchable';
-import UploadImagePreview from './UploadImagePreview';
+import type {ImageSelection} from '../../../lib/Hooks/useImageSelection';
+import {useServices} from '../../../lib/Hooks/useServices';
+import {radius, spacing} from '../../../styles/layout';
+import {createThemedStyles} from '../../../styles/theme';
+import AppText from '../../Controls/AppText';
+import Avatar from '../../Controls/Avatar';
+import IconCircle from '../../Controls/IconCircle';
+import Touchable from '../../Controls/Touchable';
+import UploadImagePreview from '../../Controls/UploadImagePreview';
 
 const AVATAR_SIZE = 112;
 

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import Svg, {G, Path, Rect} from 'react-native-svg';
-import {lightColors} from '../../styles/colors';
+import {lightColors} from '../../../styles/colors';
 
 const UPRIGHT_STROKES =
   'M30 29q1.5 21-1 43M43.5 27q1 23-.5 46M57 28q.5 22 0 44M70 27q1 23 1 44';
