@@ -23,5 +23,6 @@ export default defineConfig({
   projects: [
     {name: 'e2e', testMatch: '*.spec.ts'},
     {name: 'screenshots', testMatch: '*.scenes.ts', timeout: 300_000},
+    {name: 'benchmarks', testMatch: '*.benchmark.ts', timeout: 600_000},
   ],
 });
