@@ -17,7 +17,8 @@ export default function PastThemesScreen() {
       <PagedList
         query={themes}
         keyExtractor={theme => theme.id}
-        renderItem={({item}) => <ThemeCard theme={item} />}
+        // The key stops a recycled cell from showing its previous cover.
+        renderItem={({item}) => <ThemeCard key={item.id} theme={item} />}
         skeleton={<SkeletonStack heights={[128, 128, 128]} />}
         emptyState={
           <EmptyState
