@@ -4,7 +4,7 @@ from dataclasses import asdict, dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.achievements.schemas import AchievementResponse
@@ -28,6 +28,10 @@ from sketchtally.models.user import User
 from sketchtally.streaks.service import get_streak_summary
 from sketchtally.streaks.theme_posts import AlreadyPostedError, has_theme_post, record_theme_post
 from sketchtally.users.service import lock_user
+
+_SELECT_EARLIER_DRAWING = select(Drawing).filter_by(
+    user_id=bindparam("user_id"), client_upload_id=bindparam("client_upload_id")
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -154,7 +158,7 @@ async def _find_earlier_result(
     if form.client_upload_id is None:
         return None
     drawing = await session.scalar(
-        select(Drawing).filter_by(user_id=user_id, client_upload_id=form.client_upload_id)
+        _SELECT_EARLIER_DRAWING, {"user_id": user_id, "client_upload_id": form.client_upload_id}
     )
     if drawing is None:
         return None

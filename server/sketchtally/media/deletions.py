@@ -6,7 +6,7 @@ from contextlib import suppress
 from datetime import datetime
 
 import anyio
-from sqlalchemy import ARRAY, Text, any_, delete, func, literal, select
+from sqlalchemy import ARRAY, Text, any_, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -20,6 +20,20 @@ RETRY_BATCH_SIZE = 5000
 # A response waits for its deletions, so those that take longer than this are left to the job.
 REQUEST_TIME_LIMIT_SECONDS = 5
 JOB_TIME_LIMIT_SECONDS = 300
+
+# One array parameter, because a statement takes at most 32,767 parameters.
+_KEYS = bindparam("keys", type_=ARRAY(Text))
+_DELETE_AFTER = bindparam("delete_after", type_=PendingImageDeletion.delete_after.type)
+_INSERT_PENDING_DELETIONS = (
+    insert(PendingImageDeletion)
+    .from_select(["image_key", "delete_after"], select(func.unnest(_KEYS), _DELETE_AFTER))
+    .on_conflict_do_nothing()
+    # The ORM would otherwise take the parameters for a row to insert.
+    .execution_options(dml_strategy="raw")
+)
+_DELETE_PENDING_DELETIONS = delete(PendingImageDeletion).where(
+    PendingImageDeletion.image_key == any_(_KEYS)
+)
 
 
 async def schedule_image_deletion(
@@ -79,18 +93,8 @@ async def delete_pending_images(
 async def add_pending_deletions(
     session: AsyncSession, *, keys: Sequence[str], delete_after: datetime
 ) -> None:
-    # One array parameter, because a statement takes at most 32,767 parameters.
-    rows = select(func.unnest(literal(keys, ARRAY(Text))), literal(delete_after))
-    await session.execute(
-        insert(PendingImageDeletion)
-        .from_select(["image_key", "delete_after"], rows)
-        .on_conflict_do_nothing()
-    )
+    await session.execute(_INSERT_PENDING_DELETIONS, {"keys": keys, "delete_after": delete_after})
 
 
 async def remove_pending_deletions(session: AsyncSession, *, keys: Sequence[str]) -> None:
-    await session.execute(
-        delete(PendingImageDeletion).where(
-            PendingImageDeletion.image_key == any_(literal(keys, ARRAY(Text)))
-        )
-    )
+    await session.execute(_DELETE_PENDING_DELETIONS, {"keys": keys})

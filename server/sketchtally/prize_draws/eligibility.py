@@ -4,10 +4,10 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Select, Text, func, select
+from sqlalchemy import Select, Text, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sketchtally.core.dates import add_months
+from sketchtally.core.dates import add_months, list_month_weekdays
 from sketchtally.core.media_urls import build_media_url
 from sketchtally.core.pagination import AnyRow, KeysetQuery, Page
 from sketchtally.models.drawing import DRAWING_IS_VISIBLE, Drawing
@@ -44,9 +44,11 @@ async def list_eligible_members(
     has_completed_month = (
         select_month_completers(month).where(ThemePost.user_id == User.id).exists()
     )
+    # Evaluated once. It spares an unfinished month the scan of every member.
+    has_final_weekday_post = exists().where(ThemePost.local_date == list_month_weekdays(month)[-1])
     statement = select(
         User.id, User.handle, User.avatar_key, drawing_count.label("drawing_count")
-    ).where(_USER_IS_ACTIVE, has_completed_month)
+    ).where(_USER_IS_ACTIVE, has_final_weekday_post, has_completed_month)
     query = KeysetQuery(
         statement, sort_columns=[func.lower(User.handle, type_=Text)], is_descending=False
     )

@@ -1,7 +1,7 @@
 """Converts an upload to an upright sRGB JPEG without metadata, and its thumbnail."""
 
 from dataclasses import dataclass
-from io import BytesIO
+from tempfile import TemporaryFile
 from typing import BinaryIO
 
 from PIL import Image, ImageStat
@@ -93,9 +93,11 @@ def _scale_down(image: Image.Image, max_edge: int) -> Image.Image:
 def _encode_jpeg(image: Image.Image, quality: int, *, optimize: bool) -> bytes:
     # The encoder copies metadata such as the JPEG comment from `info`.
     image.info = {}
-    output = BytesIO()
-    image.save(output, "JPEG", quality=quality, optimize=optimize)
-    return output.getvalue()
+    # Pillow releases the GIL while it encodes to a file, but not while it encodes to a BytesIO.
+    with TemporaryFile() as output:
+        image.save(output, "JPEG", quality=quality, optimize=optimize)
+        output.seek(0)
+        return output.read()
 
 
 def _compute_average_color(image: Image.Image) -> str:
