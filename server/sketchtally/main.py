@@ -13,6 +13,7 @@ from sketchtally.blocks.router import router as blocks_router
 from sketchtally.challenges.router import router as challenges_router
 from sketchtally.comments.router import router as comments_router
 from sketchtally.core.body_limits import MAX_REQUEST_BYTES, BodyLimitResponseMiddleware
+from sketchtally.core.cache_control import JsonNoStoreMiddleware
 from sketchtally.core.clock import Clock
 from sketchtally.core.database import create_database_engine, create_session_factory
 from sketchtally.core.error_handlers import add_error_handlers
@@ -23,7 +24,6 @@ from sketchtally.core.settings import Settings
 from sketchtally.daily_progress.router import router as daily_progress_router
 from sketchtally.drawings.router import router as drawings_router
 from sketchtally.feed.router import router as feed_router
-from sketchtally.galleries.challenge_router import router as challenge_drawings_router
 from sketchtally.galleries.router import router as galleries_router
 from sketchtally.health.router import router as health_router
 from sketchtally.jobs.scheduler import run_scheduler
@@ -52,7 +52,6 @@ _ROUTERS = (
     blocks_router,
     live_updates_router,
     challenges_router,
-    challenge_drawings_router,
     themes_router,
     prize_draws_router,
     reports_router,
@@ -87,6 +86,7 @@ def create_app(
     app.state.session_factory = create_session_factory(app.state.engine)
 
     app.add_middleware(BodyLimitResponseMiddleware)
+    app.add_middleware(JsonNoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)
     for router in _ROUTERS:

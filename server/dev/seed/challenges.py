@@ -106,14 +106,7 @@ async def _add_sample_challenge(context: SeedContext, sample: SampleChallenge) -
             context, user=user, sample_name=sample_name, created_at=post_time
         )
         await session.flush()
-        await tag_drawing(
-            session,
-            user_id=user.id,
-            drawing_id=drawing.id,
-            local_date=drawing.local_date,
-            challenge_ids=[challenge.id],
-            current_time=post_time,
-        )
+        await tag_drawing(session, drawing=drawing, challenge_ids=[challenge.id])
     if sample.final_status:
         challenge.status = sample.final_status
     await grant_achievements(session, user_id=user.id, current_time=post_times[-1])

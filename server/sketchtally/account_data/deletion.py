@@ -25,7 +25,7 @@ from sketchtally.models.theme_post import ThemePost
 from sketchtally.models.user import Role, User
 from sketchtally.models.user_achievement import UserAchievement
 from sketchtally.notices.service import reset_like_notice_times
-from sketchtally.users.service import lock_user
+from sketchtally.users.locking import lock_drawings, lock_user
 
 # A row is deleted when one of these columns references the member. Prize draws and the actions
 # that the member took as an admin are absent: they keep referencing the anonymous row.
@@ -68,12 +68,7 @@ async def _lock_affected_drawings(session: AsyncSession, user_id: UUID) -> None:
         select(Like.drawing_id).where(Like.user_id == user_id),
         select(Comment.drawing_id).where(Comment.user_id == user_id),
     )
-    await session.execute(
-        select(Drawing.id)
-        .where(Drawing.id.in_(drawing_ids))
-        .order_by(Drawing.id)
-        .with_for_update(key_share=True)
-    )
+    await lock_drawings(session, condition=Drawing.id.in_(drawing_ids))
 
 
 async def _delete_likes(session: AsyncSession, user_id: UUID) -> None:

@@ -13,6 +13,7 @@ from sketchtally.core.dates import get_local_date
 from sketchtally.core.dependencies import CurrentTime, DatabaseSession, SettingsDependency
 from sketchtally.core.errors import ErrorCode, InvalidInputError
 from sketchtally.media.dependencies import ImageStoreDependency
+from sketchtally.users.handles import normalize_handle
 
 router = APIRouter(tags=["account_data"])
 
@@ -63,7 +64,7 @@ async def delete_own_account(
     handle: str = "",
 ) -> None:
     """Delete the account. `handle` confirms it, in any letter case, unless none was chosen yet."""
-    if user.handle and handle.strip().removeprefix("@").lower() != user.handle.lower():
+    if user.handle and normalize_handle(handle) != normalize_handle(user.handle):
         raise InvalidInputError(
             ErrorCode.HANDLE_MISMATCH, "handle does not match the handle of the signed-in account"
         )

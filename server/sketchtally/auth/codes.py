@@ -75,7 +75,7 @@ async def redeem_code(
     settings: Settings,
     current_time: datetime,
 ) -> None:
-    """Use up the address's code, or commit a wrong attempt and raise `BadRequestError`."""
+    """Consume the address's code, or commit a wrong attempt and raise `BadRequestError`."""
     secret_key = settings.secret_key
     # The attempt is counted before the comparison. The counters' row locks then serialize
     # parallel guesses, so none can pass the limit.

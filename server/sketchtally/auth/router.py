@@ -3,6 +3,7 @@ from http import HTTPStatus
 from fastapi import APIRouter
 
 from sketchtally.auth.accounts import get_or_create_user
+from sketchtally.auth.client_ip import ClientIp
 from sketchtally.auth.code_mail import CodePurpose
 from sketchtally.auth.codes import redeem_code, send_code
 from sketchtally.auth.schemas import (
@@ -13,7 +14,6 @@ from sketchtally.auth.schemas import (
     TokenPair,
 )
 from sketchtally.auth.sessions import end_auth_session, refresh_auth_session, start_auth_session
-from sketchtally.auth.sign_in_limits import ClientIp
 from sketchtally.core.dependencies import (
     CurrentTime,
     DatabaseSession,

@@ -1,16 +1,15 @@
-import unicodedata
 from typing import Annotated
 
 from pydantic import AfterValidator
 
 from sketchtally.auth.email_addresses import EmailAddress
 from sketchtally.core.schemas import Schema
-from sketchtally.core.text import UserText
+from sketchtally.core.text import UserText, normalize_identifier
 
 
 def normalize_code(code: str) -> str:
-    """Remove the spaces of a pasted code and convert full-width digits."""
-    return "".join(unicodedata.normalize("NFKC", code).split())
+    """Remove the spaces of a pasted code."""
+    return "".join(normalize_identifier(code).split())
 
 
 EnteredCode = Annotated[str, UserText(min_length=1, max_length=32), AfterValidator(normalize_code)]

@@ -1,36 +1,16 @@
 """The rate limits on sign-in codes.
 
-The limits for an address are higher than those for an address and an IP together, so one stranger
-cannot use them up and lock the owner out.
+The limits for an address are higher than those for an address and an IP together, so one IP
+cannot exhaust them and lock the owner out.
 """
 
 from datetime import timedelta
-from ipaddress import IPv6Address, IPv6Network
-from typing import Annotated
-
-from fastapi import Depends, Request
 
 from sketchtally.auth.rate_limits import RateLimit
 
 _LOCKOUT_DURATION = timedelta(minutes=15)
 _HOUR = timedelta(hours=1)
 _DAY = timedelta(days=1)
-
-
-async def get_client_ip(request: Request) -> str:
-    """Return the client's IPv4 address or IPv6 /64, which is what one subscriber controls.
-
-    Uvicorn has already applied X-Forwarded-For when the peer is a trusted proxy.
-    """
-    host = request.client.host if request.client else ""
-    try:
-        address = IPv6Address(host)
-    except ValueError:
-        return host
-    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
-
-
-ClientIp = Annotated[str, Depends(get_client_ip)]
 
 
 def build_ip_limit(client_ip: str, *, requests_per_hour: int) -> RateLimit:

@@ -11,6 +11,7 @@ from sketchtally.live_updates.events import CommentsChangedEvent
 from sketchtally.live_updates.service import publish_events
 from sketchtally.models.comment import Comment
 from sketchtally.models.drawing import DRAWING_IS_VISIBLE, Drawing
+from sketchtally.users.locking import lock_drawings
 
 _PUBLIC_COMMENT_COUNT = (
     select(func.count())
@@ -25,9 +26,7 @@ async def recount_comments(session: AsyncSession, *, drawing_ids: Collection[UUI
     is_selected = Drawing.id == any_(literal(list(drawing_ids), ARRAY(Uuid)))
     # The lock needs a statement of its own. An UPDATE that waited for it would count the rows of
     # the snapshot that it took before waiting.
-    await session.execute(
-        select(Drawing.id).where(is_selected).order_by(Drawing.id).with_for_update(key_share=True)
-    )
+    await lock_drawings(session, condition=is_selected)
     rows = await session.execute(
         update(Drawing)
         .where(is_selected, Drawing.comment_count != _PUBLIC_COMMENT_COUNT)

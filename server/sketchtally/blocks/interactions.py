@@ -6,9 +6,9 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.blocks.conditions import build_block_condition
-from sketchtally.core.errors import ErrorCode, ForbiddenError, NotFoundError
+from sketchtally.core.errors import ErrorCode, ForbiddenError, ResourceNotFoundError
 from sketchtally.models.drawing import DRAWING_IS_VISIBLE, Drawing
-from sketchtally.users.service import lock_user
+from sketchtally.users.locking import lock_user
 
 _LOCK_DRAWING = (
     select(Drawing, build_block_condition(Drawing.user_id, bindparam("user_id")))
@@ -28,7 +28,7 @@ async def lock_drawing_for_interaction(
     result = await session.execute(_LOCK_DRAWING, {"drawing_id": drawing_id, "user_id": user_id})
     row = result.first()
     if row is None:
-        raise NotFoundError(f"Drawing {drawing_id} does not exist or is hidden")
+        raise ResourceNotFoundError("Drawing", drawing_id)
     drawing, is_blocked = row
     if is_blocked:
         raise ForbiddenError(

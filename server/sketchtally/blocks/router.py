@@ -6,8 +6,8 @@ from sketchtally.auth.dependencies import ActiveMember, Member
 from sketchtally.blocks import service
 from sketchtally.core.dependencies import CurrentTime, DatabaseSession
 from sketchtally.core.pagination import Page
+from sketchtally.users.handles import get_user_by_handle
 from sketchtally.users.schemas import MemberSummary
-from sketchtally.users.service import get_user_by_handle
 
 router = APIRouter(tags=["blocks"])
 

@@ -1,3 +1,5 @@
+"""Creating and deleting blocks. Each waits for a like or comment that either member is writing."""
+
 from datetime import datetime
 from uuid import UUID
 
@@ -7,7 +9,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.blocks.comment_counts import recount_comments
 from sketchtally.core.errors import ErrorCode, InvalidInputError
-from sketchtally.core.media_urls import build_media_url
 from sketchtally.core.pagination import KeysetQuery, Page
 from sketchtally.live_updates.events import BlocksChangedEvent
 from sketchtally.live_updates.service import publish_event
@@ -15,8 +16,8 @@ from sketchtally.models.block import Block
 from sketchtally.models.comment import Comment
 from sketchtally.models.drawing import Drawing
 from sketchtally.models.user import User
-from sketchtally.users.schemas import MemberSummary
-from sketchtally.users.service import lock_user
+from sketchtally.users.locking import lock_users
+from sketchtally.users.schemas import MemberSummary, build_member_summary
 
 
 async def create_block(
@@ -27,7 +28,7 @@ async def create_block(
             ErrorCode.SELF_TARGET_NOT_ALLOWED, "handle must not be the caller's own handle"
         )
     user_ids = (blocker_id, blocked_id)
-    await _lock_users(session, user_ids)
+    await lock_users(session, user_ids=user_ids)
     await session.execute(
         insert(Block)
         .values(blocker_id=blocker_id, blocked_id=blocked_id, created_at=current_time)
@@ -38,7 +39,7 @@ async def create_block(
 
 async def delete_block(session: AsyncSession, *, blocker_id: UUID, blocked_id: UUID) -> None:
     user_ids = (blocker_id, blocked_id)
-    await _lock_users(session, user_ids)
+    await lock_users(session, user_ids=user_ids)
     await session.execute(
         delete(Block).where(Block.blocker_id == blocker_id, Block.blocked_id == blocked_id)
     )
@@ -50,23 +51,15 @@ async def list_blocked_members(
 ) -> Page[MemberSummary]:
     """Return the members whom `blocker_id` blocks, most recently blocked first."""
     statement = (
-        select(User.id, User.handle, User.avatar_key)
+        select(User.id.label("user_id"), User.handle, User.avatar_key)
         .join(Block, Block.blocked_id == User.id)
         .where(Block.blocker_id == blocker_id)
     )
     return await KeysetQuery(statement, sort_columns=[Block.created_at, User.id]).fetch_page(
         session,
         cursor=cursor,
-        build_item=lambda row: MemberSummary(
-            id=row.id, handle=row.handle, avatar_url=build_media_url(row.avatar_key)
-        ),
+        build_item=build_member_summary,
     )
-
-
-async def _lock_users(session: AsyncSession, user_ids: tuple[UUID, UUID]) -> None:
-    """Wait for a like or comment that either member is writing. Sorting prevents a deadlock."""
-    for user_id in sorted(user_ids):
-        await lock_user(session, user_id=user_id)
 
 
 async def _propagate_block_change(session: AsyncSession, user_ids: tuple[UUID, UUID]) -> None:

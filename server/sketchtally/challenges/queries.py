@@ -1,12 +1,11 @@
 """SQL for the values that derive from a challenge's visible tagged drawings."""
 
-from itertools import chain
-
 from sqlalchemy import ARRAY, all_, case, distinct, func, literal_column, select
 from sqlalchemy.dialects.postgresql import JSONB
 
 from sketchtally.challenges.schemas import ChallengeThumbnail
 from sketchtally.core.pagination import AnySelect
+from sketchtally.core.sql_json import build_json_object
 from sketchtally.models.challenge import Challenge, ChallengeDrawing, ChallengeType
 from sketchtally.models.drawing import DRAWING_IS_VISIBLE, Drawing
 
@@ -47,9 +46,9 @@ CHALLENGE_PROGRESS = _COUNTED_TAGS.add_columns(
 
 def select_challenges() -> AnySelect:
     """Select the fields of `ChallengeResponse`."""
-    thumbnail_fields = ((name, getattr(Drawing, name)) for name in ChallengeThumbnail.model_fields)
+    columns = {name: getattr(Drawing, name) for name in ChallengeThumbnail.model_fields}
     thumbnails = _COUNTED_TAGS.add_columns(
-        select(func.jsonb_build_object(*chain.from_iterable(thumbnail_fields), type_=JSONB))
+        select(build_json_object(columns))
         .where(Drawing.id == ChallengeDrawing.drawing_id)
         .scalar_subquery()
     )

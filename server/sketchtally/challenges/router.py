@@ -7,6 +7,7 @@ from fastapi import APIRouter, Query, Response
 from sketchtally.auth.dependencies import ActiveMember, Member
 from sketchtally.challenges import service
 from sketchtally.challenges.schemas import ChallengeCreation, ChallengeResponse, ChallengeUpdate
+from sketchtally.core.blank_values import WITHOUT_BLANK_ITEMS
 from sketchtally.core.dependencies import CurrentTime, DatabaseSession
 from sketchtally.core.pagination import Page
 from sketchtally.models.challenge import Challenge, ChallengeStatus
@@ -19,7 +20,7 @@ router = APIRouter(tags=["challenges"])
 async def list_challenges(
     member: Member,
     session: DatabaseSession,
-    status: Annotated[list[ChallengeStatus] | None, Query()] = None,
+    status: Annotated[list[ChallengeStatus] | None, Query(), WITHOUT_BLANK_ITEMS] = None,
     cursor: str | None = None,
 ) -> Page[ChallengeResponse]:
     """List the member's challenges, newest first. Without `status`, all are listed."""

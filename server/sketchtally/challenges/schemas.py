@@ -4,7 +4,8 @@ from uuid import UUID
 
 from pydantic import MISSING, Field
 
-from sketchtally.core.client_ids import ClientId
+from sketchtally.core.blank_values import BLANK_AS_NONE
+from sketchtally.core.client_ids import OptionalClientId
 from sketchtally.core.schemas import Schema
 from sketchtally.core.text import UserText
 from sketchtally.models.challenge import MAX_TARGET, NAME_MAX_LENGTH, ChallengeStatus, ChallengeType
@@ -17,10 +18,10 @@ class ChallengeCreation(Schema):
     name: ChallengeName
     type: ChallengeType
     target: ChallengeTarget
-    start_date: date | None = None
-    end_date: date | None = None
+    start_date: Annotated[date | None, BLANK_AS_NONE] = None
+    end_date: Annotated[date | None, BLANK_AS_NONE] = None
     status: ChallengeStatus = ChallengeStatus.ACTIVE
-    client_request_id: ClientId | None = None
+    client_request_id: OptionalClientId = None
 
 
 class ChallengeUpdate(Schema):
@@ -29,8 +30,8 @@ class ChallengeUpdate(Schema):
     name: ChallengeName | MISSING = MISSING
     type: ChallengeType | MISSING = MISSING
     target: ChallengeTarget | MISSING = MISSING
-    start_date: date | MISSING | None = MISSING
-    end_date: date | MISSING | None = MISSING
+    start_date: Annotated[date | MISSING | None, BLANK_AS_NONE] = MISSING
+    end_date: Annotated[date | MISSING | None, BLANK_AS_NONE] = MISSING
     status: ChallengeStatus | MISSING = MISSING
 
 

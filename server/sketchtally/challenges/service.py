@@ -12,10 +12,10 @@ from sketchtally.challenges.queries import select_challenges
 from sketchtally.challenges.rules import validate_challenge
 from sketchtally.challenges.schemas import ChallengeCreation, ChallengeResponse, ChallengeUpdate
 from sketchtally.challenges.tagging import refresh_challenge_completion
-from sketchtally.core.errors import NotFoundError
+from sketchtally.core.errors import ResourceNotFoundError
 from sketchtally.core.pagination import KeysetQuery, Page
 from sketchtally.models.challenge import Challenge, ChallengeStatus
-from sketchtally.users.service import lock_user
+from sketchtally.users.locking import lock_user
 
 _SELECT_OWN_CHALLENGES = select_challenges().where(Challenge.user_id == bindparam("user_id"))
 _SELECT_OWN_CHALLENGE = _SELECT_OWN_CHALLENGES.where(Challenge.id == bindparam("challenge_id"))
@@ -23,11 +23,6 @@ _CHALLENGES_QUERY = KeysetQuery(
     _SELECT_OWN_CHALLENGES.where(Challenge.status.in_(bindparam("statuses"))),
     sort_columns=[Challenge.created_at, Challenge.id],
 )
-
-
-class ChallengeNotFoundError(NotFoundError):
-    def __init__(self, challenge_id: UUID) -> None:
-        super().__init__(f"Challenge {challenge_id} does not exist or belongs to another member")
 
 
 async def get_own_challenge(
@@ -38,7 +33,7 @@ async def get_own_challenge(
         select(Challenge).where(Challenge.id == challenge_id, Challenge.user_id == user_id)
     )
     if challenge is None:
-        raise ChallengeNotFoundError(challenge_id)
+        raise ResourceNotFoundError("Challenge", challenge_id)
     return challenge
 
 
@@ -49,7 +44,7 @@ async def get_challenge_response(
     parameters = {"user_id": user_id, "challenge_id": challenge_id}
     row = (await session.execute(_SELECT_OWN_CHALLENGE, parameters)).first()
     if row is None:
-        raise ChallengeNotFoundError(challenge_id)
+        raise ResourceNotFoundError("Challenge", challenge_id)
     return ChallengeResponse.model_validate(row)
 
 

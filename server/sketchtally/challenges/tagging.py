@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select, update
@@ -12,49 +12,42 @@ from sketchtally.challenges.queries import CHALLENGE_PROGRESS
 from sketchtally.challenges.rules import accepts_post
 from sketchtally.challenges.schemas import CompletedChallenge
 from sketchtally.models.challenge import Challenge, ChallengeDrawing, ChallengeStatus
+from sketchtally.models.drawing import Drawing
 
 
 @dataclass(frozen=True)
 class TaggingResult:
     accepted_ids: list[UUID]
-    skipped_ids: list[UUID]
     completed_challenges: list[CompletedChallenge]
 
 
 async def tag_drawing(
-    session: AsyncSession,
-    *,
-    user_id: UUID,
-    drawing_id: UUID,
-    local_date: date,
-    challenge_ids: Sequence[UUID],
-    current_time: datetime,
+    session: AsyncSession, *, drawing: Drawing, challenge_ids: Sequence[UUID]
 ) -> TaggingResult:
-    """Tag a drawing created at `current_time` with each challenge that accepts it."""
+    """Tag a new, flushed `drawing` with each of its artist's `challenge_ids` that accepts it."""
     if not challenge_ids:
-        return TaggingResult(accepted_ids=[], skipped_ids=[], completed_challenges=[])
+        return TaggingResult(accepted_ids=[], completed_challenges=[])
     challenges = await session.scalars(
-        select(Challenge).where(Challenge.user_id == user_id, Challenge.id.in_(challenge_ids))
+        select(Challenge).where(
+            Challenge.user_id == drawing.user_id, Challenge.id.in_(challenge_ids)
+        )
     )
-    accepted_ids = [challenge.id for challenge in challenges if accepts_post(challenge, local_date)]
-    skipped_ids = [
-        challenge_id
-        for challenge_id in dict.fromkeys(challenge_ids)
-        if challenge_id not in accepted_ids
+    accepted_ids = [
+        challenge.id for challenge in challenges if accepts_post(challenge, drawing.local_date)
     ]
     session.add_all(
         ChallengeDrawing(
             challenge_id=challenge_id,
-            drawing_id=drawing_id,
-            local_date=local_date,
-            created_at=current_time,
+            drawing_id=drawing.id,
+            local_date=drawing.local_date,
+            created_at=drawing.created_at,
         )
         for challenge_id in accepted_ids
     )
     completed_challenges = await refresh_challenge_completion(
-        session, user_id=user_id, current_time=current_time
+        session, user_id=drawing.user_id, current_time=drawing.created_at
     )
-    return TaggingResult(accepted_ids, skipped_ids, completed_challenges)
+    return TaggingResult(accepted_ids, completed_challenges)
 
 
 async def refresh_challenge_completion(

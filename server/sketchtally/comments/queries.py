@@ -8,14 +8,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sketchtally.blocks.conditions import COMMENT_IS_PUBLIC, build_block_condition
 from sketchtally.comments.schemas import CommentResponse
 from sketchtally.core.database import fetch_first_row
-from sketchtally.core.errors import NotFoundError
-from sketchtally.core.media_urls import build_media_url
+from sketchtally.core.errors import ResourceNotFoundError
 from sketchtally.core.pagination import AnyRow, KeysetQuery, Page
 from sketchtally.drawings.queries import DRAWING_IS_VISIBLE_TO_VIEWER, VIEWER_ID
 from sketchtally.models.comment import Comment
 from sketchtally.models.drawing import Drawing
 from sketchtally.models.user import User
-from sketchtally.users.schemas import MemberSummary
+from sketchtally.users.schemas import build_member_summary
 
 # Authors also see their own removed comments.
 _COMMENT_IS_VISIBLE_TO_VIEWER = or_(
@@ -57,7 +56,7 @@ async def list_comments(
         session, cursor=cursor, build_item=_build_comment_response, parameters=parameters
     )
     if not page.items and not await fetch_first_row(session, _SELECT_VISIBLE_DRAWING, parameters):
-        raise NotFoundError(f"Drawing {drawing_id} does not exist or is hidden")
+        raise ResourceNotFoundError("Drawing", drawing_id)
     return page
 
 
@@ -68,14 +67,12 @@ async def get_visible_comment(
     parameters = {"comment_id": comment_id, "viewer_id": viewer_id}
     row = (await session.execute(_SELECT_COMMENT, parameters)).first()
     if row is None:
-        raise NotFoundError(f"Comment {comment_id} does not exist or is hidden")
+        raise ResourceNotFoundError("Comment", comment_id)
     return _build_comment_response(row)
 
 
 def _build_comment_response(row: AnyRow) -> CommentResponse:
-    author = MemberSummary(
-        id=row.user_id, handle=row.handle, avatar_url=build_media_url(row.avatar_key)
-    )
+    author = build_member_summary(row)
     return CommentResponse(
         id=row.id, body=row.body, status=row.status, created_at=row.created_at, author=author
     )

@@ -30,14 +30,14 @@ async def list_comments(
 )
 async def create_comment(
     drawing_id: UUID,
-    comment: CommentRequest,
+    body: CommentRequest,
     member: ActiveMember,
     session: DatabaseSession,
     current_time: CurrentTime,
     response: Response,
 ) -> CommentResponse:
     comment_id = await find_created_row_id(
-        session, Comment, user_id=member.id, client_request_id=comment.client_request_id
+        session, Comment, user_id=member.id, client_request_id=body.client_request_id
     )
     if comment_id:
         response.status_code = HTTPStatus.OK
@@ -46,7 +46,7 @@ async def create_comment(
             session,
             drawing_id=drawing_id,
             user_id=member.id,
-            fields=comment,
+            fields=body,
             current_time=current_time,
         )
     return await queries.get_visible_comment(session, comment_id=comment_id, viewer_id=member.id)

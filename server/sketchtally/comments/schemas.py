@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from sketchtally.core.client_ids import ClientId
+from sketchtally.core.client_ids import OptionalClientId
 from sketchtally.core.schemas import Schema
 from sketchtally.core.text import UserText
 from sketchtally.models.base import ContentStatus
@@ -12,7 +12,7 @@ from sketchtally.users.schemas import MemberSummary
 
 class CommentRequest(Schema):
     body: Annotated[str, UserText(min_length=1, max_length=BODY_MAX_LENGTH)]
-    client_request_id: ClientId | None = None
+    client_request_id: OptionalClientId = None
 
 
 class CommentResponse(Schema):

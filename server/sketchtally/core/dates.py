@@ -9,7 +9,7 @@ from zoneinfo import ZoneInfo, available_timezones
 
 from pydantic import AfterValidator, PlainSerializer, PlainValidator, WithJsonSchema
 
-# "localtime" and "Factory" are files in the system's zone directory, not places.
+# "localtime" and "Factory" are files in the system's zone directory, not IANA zones.
 TIME_ZONE_NAMES = frozenset(available_timezones() - {"localtime", "Factory"})
 
 _TIME_ZONES_BY_LOWERCASE_NAME = {name.lower(): name for name in TIME_ZONE_NAMES}

@@ -68,8 +68,12 @@ def _describe_invalid_parameter(details: ErrorDetails) -> str:
 async def _handle_framework_error(_request: Request, error: HTTPException) -> JSONResponse:
     if error.status_code == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
         raise error  # BodyLimitResponseMiddleware formats this response.
-    code = _ERROR_CODES_BY_STATUS.get(error.status_code, ErrorCode.VALIDATION_FAILED)
-    return build_error_response(error.status_code, code, error.detail, error.headers)
+    if code := _ERROR_CODES_BY_STATUS.get(error.status_code):
+        return build_error_response(error.status_code, code, error.detail, error.headers)
+    # The framework reports a body that it cannot parse as 400.
+    return build_error_response(
+        HTTPStatus.UNPROCESSABLE_ENTITY, ErrorCode.VALIDATION_FAILED, error.detail
+    )
 
 
 async def _handle_database_error(request: Request, error: DBAPIError) -> JSONResponse:

@@ -3,6 +3,7 @@
 from enum import StrEnum, auto
 from http import HTTPStatus
 from typing import ClassVar
+from uuid import UUID
 
 
 class ErrorCode(StrEnum):
@@ -84,6 +85,13 @@ class NotFoundError(ApiError):
 
     def __init__(self, message: str) -> None:
         super().__init__(ErrorCode.NOT_FOUND, message)
+
+
+class ResourceNotFoundError(NotFoundError):
+    """The message is the same for an absent resource and for one that the caller may not see."""
+
+    def __init__(self, resource_type: str, resource_id: UUID) -> None:
+        super().__init__(f"{resource_type} {resource_id} does not exist or is hidden")
 
 
 class ConflictError(ApiError):

@@ -47,6 +47,11 @@ class Settings(DatabaseSettings):
     member_writes_per_hour: PositiveInt = 1000
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
 
+    @property
+    def public_origin(self) -> str:
+        """`public_url` without its trailing slash, so that a path can follow it."""
+        return str(self.public_url).rstrip("/")
+
     @model_validator(mode="after")
     def validate_s3_settings(self) -> Self:
         names = ["s3_endpoint", "s3_bucket", "s3_access_key_id", "s3_secret_access_key"]

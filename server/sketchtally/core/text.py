@@ -1,6 +1,7 @@
 """Validation of text that members type."""
 
 import re
+import unicodedata
 from dataclasses import dataclass
 
 from pydantic import GetCoreSchemaHandler
@@ -20,6 +21,19 @@ def normalize_text(text: str) -> str:
     if _UNSTORABLE_CHARACTER_PATTERN.search(text):
         raise ValueError("text must not contain NUL or a lone surrogate")
     return text.replace("\r\n", "\n").replace("\r", "\n").strip(_WHITESPACE)
+
+
+def normalize_identifier(text: str) -> str:
+    """Return a typed or pasted address, code or handle in its plain lower-case form.
+
+    East Asian keyboards type full-width characters, and copied text can carry invisible formatting
+    characters (Unicode category Cf).
+    """
+    characters = unicodedata.normalize("NFKC", text)
+    visible_text = "".join(
+        character for character in characters if unicodedata.category(character) != "Cf"
+    )
+    return visible_text.strip().lower()
 
 
 @dataclass(frozen=True, kw_only=True)

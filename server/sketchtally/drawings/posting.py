@@ -27,7 +27,7 @@ from sketchtally.models.drawing import Drawing
 from sketchtally.models.user import User
 from sketchtally.streaks.service import get_streak_summary
 from sketchtally.streaks.theme_posts import AlreadyPostedError, has_theme_post, record_theme_post
-from sketchtally.users.service import lock_user
+from sketchtally.users.locking import lock_user
 
 _SELECT_EARLIER_DRAWING = select(Drawing).filter_by(
     user_id=bindparam("user_id"), client_upload_id=bindparam("client_upload_id")
@@ -40,7 +40,7 @@ class PostResult:
     is_repeat: bool
     earned_achievements: list[AchievementResponse]
     completed_challenges: list[CompletedChallenge]
-    skipped_challenge_ids: list[UUID]
+    tagged_challenge_ids: list[UUID]
 
 
 async def post_drawing(
@@ -51,7 +51,7 @@ async def post_drawing(
     form: DrawingForm,
     current_time: datetime,
 ) -> PostResult:
-    # These checks spare the image conversion, and the member's lock makes them final below. The
+    # These checks avoid the image conversion, and the member's lock makes them final below. The
     # date is read first: if a concurrent repeat has taken it, the next read finds that drawing.
     is_date_taken = form.theme_ticked and await has_theme_post(
         session, user_id=member.id, local_date=form.local_date
@@ -82,7 +82,12 @@ async def post_drawing(
 
 
 async def build_posted_response(
-    session: AsyncSession, *, member: Viewer, result: PostResult, current_time: datetime
+    session: AsyncSession,
+    *,
+    member: Viewer,
+    form: DrawingForm,
+    result: PostResult,
+    current_time: datetime,
 ) -> PostedDrawingResponse:
     drawing = await get_visible_drawing(session, drawing_id=result.drawing_id, viewer_id=member.id)
     today = get_local_date(current_time, member.time_zone)
@@ -92,7 +97,11 @@ async def build_posted_response(
         current_streak=streak_summary.current_streak,
         earned_achievements=result.earned_achievements,
         completed_challenges=result.completed_challenges,
-        skipped_challenge_ids=result.skipped_challenge_ids,
+        skipped_challenge_ids=[
+            challenge_id
+            for challenge_id in dict.fromkeys(form.challenge_ids)
+            if challenge_id not in result.tagged_challenge_ids
+        ],
     )
 
 
@@ -116,14 +125,7 @@ async def _insert_drawing(
     )
     session.add(drawing)
     await session.flush()
-    tagging = await tag_drawing(
-        session,
-        user_id=user.id,
-        drawing_id=drawing.id,
-        local_date=drawing.local_date,
-        challenge_ids=form.challenge_ids,
-        current_time=current_time,
-    )
+    tagging = await tag_drawing(session, drawing=drawing, challenge_ids=form.challenge_ids)
     if form.theme_ticked:
         await record_theme_post(session, user=user, drawing=drawing, current_time=current_time)
     elif not tagging.accepted_ids:
@@ -144,7 +146,7 @@ async def _insert_drawing(
         is_repeat=False,
         earned_achievements=achievements,
         completed_challenges=tagging.completed_challenges,
-        skipped_challenge_ids=tagging.skipped_ids,
+        tagged_challenge_ids=tagging.accepted_ids,
     )
 
 
@@ -162,10 +164,10 @@ async def _find_earlier_result(
     )
     if drawing is None:
         return None
-    tagged_challenges = await session.scalars(
+    statement = (
         select(Challenge).join(ChallengeDrawing).where(ChallengeDrawing.drawing_id == drawing.id)
     )
-    challenges_by_id = {challenge.id: challenge for challenge in tagged_challenges}
+    tagged_challenges = (await session.scalars(statement)).all()
     return PostResult(
         drawing_id=drawing.id,
         is_repeat=True,
@@ -176,12 +178,8 @@ async def _find_earlier_result(
         ],
         completed_challenges=[
             CompletedChallenge.model_validate(challenge)
-            for challenge in challenges_by_id.values()
+            for challenge in tagged_challenges
             if challenge.completed_at == drawing.created_at
         ],
-        skipped_challenge_ids=[
-            challenge_id
-            for challenge_id in dict.fromkeys(form.challenge_ids)
-            if challenge_id not in challenges_by_id
-        ],
+        tagged_challenge_ids=[challenge.id for challenge in tagged_challenges],
     )

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.blocks.conditions import build_block_condition
 from sketchtally.core.database import fetch_first_row
-from sketchtally.core.errors import NotFoundError
+from sketchtally.core.errors import ResourceNotFoundError
 from sketchtally.core.media_urls import build_media_url
 from sketchtally.core.pagination import AnyRow, AnySelect
 from sketchtally.drawings.schemas import DrawingResponse
@@ -59,11 +59,6 @@ _SELECT_VISIBLE_DRAWING = _SELECT_DRAWINGS.where(
 )
 
 
-class DrawingNotFoundError(NotFoundError):
-    def __init__(self, drawing_id: UUID) -> None:
-        super().__init__(f"Drawing {drawing_id} does not exist")
-
-
 def select_drawings() -> AnySelect:
     """Select the columns of `DrawingResponse`, unfiltered. It takes the "viewer_id" parameter."""
     return _SELECT_DRAWINGS
@@ -87,5 +82,5 @@ async def get_visible_drawing(
     parameters = {"drawing_id": drawing_id, "viewer_id": viewer_id}
     row = await fetch_first_row(session, _SELECT_VISIBLE_DRAWING, parameters)
     if row is None:
-        raise DrawingNotFoundError(drawing_id)
+        raise ResourceNotFoundError("Drawing", drawing_id)
     return build_drawing_response(row)

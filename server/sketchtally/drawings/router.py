@@ -41,7 +41,7 @@ async def create_drawing(
     if result.is_repeat:
         response.status_code = HTTPStatus.OK
     return await build_posted_response(
-        session, member=member, result=result, current_time=current_time
+        session, member=member, form=form, result=result, current_time=current_time
     )
 
 
@@ -55,9 +55,9 @@ async def get_drawing(
 
 @router.patch("/drawings/{drawing_id}")
 async def update_drawing(
-    drawing_id: UUID, changes: DrawingUpdate, member: ActiveMember, session: DatabaseSession
+    drawing_id: UUID, body: DrawingUpdate, member: ActiveMember, session: DatabaseSession
 ) -> DrawingResponse:
-    await service.update_drawing(session, drawing_id=drawing_id, user_id=member.id, changes=changes)
+    await service.update_drawing(session, drawing_id=drawing_id, user_id=member.id, changes=body)
     return await get_visible_drawing(session, drawing_id=drawing_id, viewer_id=member.id)
 
 

@@ -6,7 +6,8 @@ from pydantic import Field
 
 from sketchtally.achievements.schemas import AchievementResponse
 from sketchtally.challenges.schemas import CompletedChallenge
-from sketchtally.core.client_ids import ClientId
+from sketchtally.core.blank_values import WITHOUT_BLANK_ITEMS
+from sketchtally.core.client_ids import OptionalClientId
 from sketchtally.core.dates import Month
 from sketchtally.core.schemas import Schema
 from sketchtally.core.text import UserText
@@ -19,6 +20,7 @@ MAX_CHALLENGE_ID_COUNT = 200
 
 Title = Annotated[str, UserText(max_length=TITLE_MAX_LENGTH)]
 Caption = Annotated[str, UserText(max_length=CAPTION_MAX_LENGTH)]
+ChallengeIds = Annotated[list[UUID], Field(max_length=MAX_CHALLENGE_ID_COUNT), WITHOUT_BLANK_ITEMS]
 
 
 class DrawingForm(ImageForm):
@@ -26,8 +28,8 @@ class DrawingForm(ImageForm):
     caption: Caption = ""
     local_date: date
     theme_ticked: bool = False
-    challenge_ids: list[UUID] = Field(default=[], max_length=MAX_CHALLENGE_ID_COUNT)
-    client_upload_id: ClientId | None = None
+    challenge_ids: ChallengeIds = Field(default=[])
+    client_upload_id: OptionalClientId = None
 
 
 class DrawingUpdate(Schema):

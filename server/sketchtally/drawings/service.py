@@ -6,8 +6,8 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sketchtally.core.errors import ErrorCode, ForbiddenError
-from sketchtally.drawings.queries import DrawingNotFoundError, get_visible_drawing
+from sketchtally.core.errors import ErrorCode, ForbiddenError, ResourceNotFoundError
+from sketchtally.drawings.queries import get_visible_drawing
 from sketchtally.drawings.schemas import DrawingUpdate
 from sketchtally.live_updates.events import DrawingHiddenEvent, DrawingUpdatedEvent
 from sketchtally.live_updates.service import publish_event
@@ -17,7 +17,7 @@ from sketchtally.models.base import ContentStatus
 from sketchtally.models.drawing import Drawing
 from sketchtally.models.user import User
 from sketchtally.streaks.theme_posts import release_theme_post
-from sketchtally.users.service import lock_user
+from sketchtally.users.locking import lock_user
 
 
 async def update_drawing(
@@ -60,11 +60,11 @@ async def lock_artist_and_drawing(
     """Lock a drawing's artist and then the drawing, or raise `NotFoundError`."""
     artist_id = await session.scalar(select(Drawing.user_id).where(Drawing.id == drawing_id))
     if artist_id is None:
-        raise DrawingNotFoundError(drawing_id)
+        raise ResourceNotFoundError("Drawing", drawing_id)
     artist = await lock_user(session, user_id=artist_id)
     drawing = await session.get(Drawing, drawing_id, with_for_update=True, populate_existing=True)
     if drawing is None:  # It was deleted while this transaction waited for the artist's lock.
-        raise DrawingNotFoundError(drawing_id)
+        raise ResourceNotFoundError("Drawing", drawing_id)
     return artist, drawing
 
 

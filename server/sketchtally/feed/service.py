@@ -33,7 +33,7 @@ _QUERIES_BY_FILTER = {
 }
 
 
-async def fetch_feed_page(
+async def list_feed_drawings(
     session: AsyncSession,
     *,
     feed_filter: FeedFilter,

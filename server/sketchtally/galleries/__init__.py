@@ -1,1 +1,1 @@
-"""Members' galleries."""
+"""Members' galleries, challenge grids and achievement progress."""

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
 from sketchtally.auth.dependencies import Member, OptionalViewer
@@ -8,7 +10,7 @@ from sketchtally.drawings.schemas import DrawingResponse
 from sketchtally.galleries import service
 from sketchtally.galleries.achievement_progress import list_achievement_progress
 from sketchtally.galleries.schemas import AchievementProgress, GalleryResponse
-from sketchtally.users.service import get_user_by_handle
+from sketchtally.users.handles import get_user_by_handle
 
 router = APIRouter(tags=["galleries"])
 
@@ -26,7 +28,7 @@ async def get_gallery(
         session,
         handle=handle,
         viewer_id=viewer.id if viewer else None,
-        public_url=settings.public_url,
+        public_origin=settings.public_origin,
         current_time=current_time,
     )
 
@@ -40,8 +42,18 @@ async def list_gallery_drawings(
     Only the owner receives removed drawings. A block in either direction empties the list.
     """
     artist = await get_user_by_handle(session, handle=handle)
-    return await service.fetch_gallery_page(
+    return await service.list_gallery_drawings(
         session, artist_id=artist.id, viewer_id=viewer.id if viewer else None, cursor=cursor
+    )
+
+
+@router.get("/challenges/{challenge_id}/drawings")
+async def list_challenge_drawings(
+    challenge_id: UUID, member: Member, session: DatabaseSession, cursor: str | None = None
+) -> Page[DrawingResponse]:
+    """List the drawings of the member's own challenge, newest first, removed ones included."""
+    return await service.list_challenge_drawings(
+        session, user_id=member.id, challenge_id=challenge_id, cursor=cursor
     )
 
 

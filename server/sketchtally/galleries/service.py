@@ -1,11 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import HttpUrl
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.achievements.service import list_achievements
+from sketchtally.challenges.queries import TAG_SORT_COLUMNS
+from sketchtally.challenges.service import get_own_challenge
 from sketchtally.core.database import fetch_first_row
 from sketchtally.core.dates import get_local_date
 from sketchtally.core.media_urls import build_media_url
@@ -19,8 +20,9 @@ from sketchtally.drawings.schemas import DrawingResponse
 from sketchtally.galleries.schemas import GalleryResponse
 from sketchtally.galleries.stats import get_gallery_stats
 from sketchtally.models.block import Block
+from sketchtally.models.challenge import ChallengeDrawing
 from sketchtally.models.drawing import Drawing
-from sketchtally.users.service import get_user_by_handle
+from sketchtally.users.handles import get_user_by_handle
 
 # Sorting by local_date first keeps a late upload in the month that it counts for.
 _GALLERY_QUERY = KeysetQuery(
@@ -28,6 +30,12 @@ _GALLERY_QUERY = KeysetQuery(
         Drawing.user_id == bindparam("artist_id"), DRAWING_IS_VISIBLE_TO_VIEWER
     ),
     sort_columns=(Drawing.local_date, Drawing.created_at, Drawing.id),
+)
+_CHALLENGE_DRAWINGS_QUERY = KeysetQuery(
+    select_drawings()
+    .join(ChallengeDrawing, ChallengeDrawing.drawing_id == Drawing.id)
+    .where(ChallengeDrawing.challenge_id == bindparam("challenge_id")),
+    sort_columns=TAG_SORT_COLUMNS,
 )
 _SELECT_BLOCK = select(Block.created_at).where(
     Block.blocker_id == bindparam("blocker_id"), Block.blocked_id == bindparam("blocked_id")
@@ -39,10 +47,10 @@ async def get_gallery(
     *,
     handle: str,
     viewer_id: UUID | None,
-    public_url: HttpUrl,
+    public_origin: str,
     current_time: datetime,
 ) -> GalleryResponse:
-    """Return the profile of `handle` on the server at `public_url`, or raise `NotFoundError`."""
+    """Return the profile of `handle`, or raise `NotFoundError`."""
     user = await get_user_by_handle(session, handle=handle)
     today = get_local_date(current_time, user.time_zone)
     block_key = {"blocker_id": viewer_id, "blocked_id": user.id}
@@ -52,14 +60,14 @@ async def get_gallery(
         handle=user.handle,
         avatar_url=build_media_url(user.avatar_key),
         bio=user.bio,
-        public_url=f"{str(public_url).rstrip('/')}/u/{user.handle}",
+        public_url=f"{public_origin}/u/{user.handle}",
         is_blocked=await fetch_first_row(session, _SELECT_BLOCK, block_key) is not None,
         stats=await get_gallery_stats(session, user_id=user.id, today=today),
         achievements=[achievement for achievement in achievements if achievement.earned_at],
     )
 
 
-async def fetch_gallery_page(
+async def list_gallery_drawings(
     session: AsyncSession, *, artist_id: UUID, viewer_id: UUID | None, cursor: str | None
 ) -> Page[DrawingResponse]:
     """Return the drawings of `artist_id` that `viewer_id` may see, latest local date first."""
@@ -68,4 +76,16 @@ async def fetch_gallery_page(
         cursor=cursor,
         build_item=build_drawing_response,
         parameters={"artist_id": artist_id, "viewer_id": viewer_id},
+    )
+
+
+async def list_challenge_drawings(
+    session: AsyncSession, *, user_id: UUID, challenge_id: UUID, cursor: str | None
+) -> Page[DrawingResponse]:
+    await get_own_challenge(session, user_id=user_id, challenge_id=challenge_id)
+    return await _CHALLENGE_DRAWINGS_QUERY.fetch_page(
+        session,
+        cursor=cursor,
+        build_item=build_drawing_response,
+        parameters={"challenge_id": challenge_id, "viewer_id": user_id},
     )

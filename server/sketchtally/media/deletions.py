@@ -18,8 +18,8 @@ logger = logging.getLogger(__name__)
 
 RETRY_BATCH_SIZE = 5000
 # A response waits for its deletions, so those that take longer than this are left to the job.
-REQUEST_TIME_LIMIT_SECONDS = 5
-JOB_TIME_LIMIT_SECONDS = 300
+REQUEST_TIMEOUT_SECONDS = 5
+JOB_TIMEOUT_SECONDS = 300
 
 # One array parameter, because a statement takes at most 32,767 parameters.
 _KEYS = bindparam("keys", type_=ARRAY(Text))
@@ -67,7 +67,7 @@ async def retry_image_deletions(
         .limit(RETRY_BATCH_SIZE)
     )
     await delete_pending_images(
-        session, image_store, keys=keys.all(), time_limit_seconds=JOB_TIME_LIMIT_SECONDS
+        session, image_store, keys=keys.all(), timeout_seconds=JOB_TIMEOUT_SECONDS
     )
 
 
@@ -76,11 +76,11 @@ async def delete_pending_images(
     image_store: ImageStore,
     *,
     keys: Sequence[str],
-    time_limit_seconds: float = REQUEST_TIME_LIMIT_SECONDS,
+    timeout_seconds: float = REQUEST_TIMEOUT_SECONDS,
 ) -> None:
-    """Delete the files now. A key stays pending if its deletion fails or time runs out."""
+    """Delete the files now. A key stays pending if its deletion fails or times out."""
     deleted_keys = []
-    with anyio.move_on_after(time_limit_seconds):
+    with anyio.move_on_after(timeout_seconds):
         for key in keys:
             with suppress(ImageStoreError):
                 await image_store.delete_image(key)

@@ -6,7 +6,6 @@ from sqlalchemy import Uuid, all_, and_, bindparam, case, func, literal_column, 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.core.database import fetch_first_row, fetch_rows
-from sketchtally.core.media_urls import build_media_url
 from sketchtally.core.pagination import PAGE_SIZE, AnyRow, KeysetQuery, Page
 from sketchtally.models.base import ContentStatus
 from sketchtally.models.block import select_hidden_user_ids
@@ -16,7 +15,7 @@ from sketchtally.models.like import Like
 from sketchtally.models.notice import Notice, NoticeType
 from sketchtally.models.user import User
 from sketchtally.notices.schemas import NoticeDrawing, NoticeResponse, NoticeSummary, PrizeWin
-from sketchtally.users.schemas import MemberSummary
+from sketchtally.users.schemas import build_member_summary
 
 _RECIPIENT_ID = bindparam("recipient_id", type_=Uuid[UUID]())
 _IS_LIKE_NOTICE = Notice.type == NoticeType.DRAWING_LIKED
@@ -50,7 +49,7 @@ _OMITTED_LIKE_COUNT = (
 _ACTOR_ID = case((_IS_LIKE_NOTICE, _LATEST_LIKER_ID), (_IS_COMMENT_NOTICE, Comment.user_id))
 # The limit keeps PostgreSQL from planning this as a hash join over all users.
 _ACTOR = (
-    select(User.id.label("actor_id"), User.handle, User.avatar_key)
+    select(User.id.label("user_id"), User.handle, User.avatar_key)
     .where(User.id == _ACTOR_ID)
     .limit(literal_column("1"))
     .correlate_except(User)
@@ -62,7 +61,7 @@ _DRAWING_IS_SHOWN = or_(
     and_(DRAWING_IS_VISIBLE, Drawing.user_id != all_(_HIDDEN_USER_IDS)),
 )
 _NOTICE_IS_VISIBLE = or_(
-    and_(_IS_LIKE_NOTICE, DRAWING_IS_VISIBLE, _ACTOR.c.actor_id.is_not(None)),
+    and_(_IS_LIKE_NOTICE, DRAWING_IS_VISIBLE, _ACTOR.c.user_id.is_not(None)),
     and_(
         _IS_COMMENT_NOTICE,
         DRAWING_IS_VISIBLE,
@@ -137,11 +136,7 @@ async def get_notice_summary(session: AsyncSession, *, user_id: UUID) -> NoticeS
 
 
 def _build_notice_response(row: AnyRow) -> NoticeResponse:
-    actor = drawing = None
-    if row.actor_id:
-        actor = MemberSummary(
-            id=row.actor_id, handle=row.handle, avatar_url=build_media_url(row.avatar_key)
-        )
+    drawing = None
     if row.is_drawing_shown:
         drawing = NoticeDrawing(
             id=row.drawing_id,
@@ -154,7 +149,7 @@ def _build_notice_response(row: AnyRow) -> NoticeResponse:
         type=row.type,
         created_at=row.created_at,
         read_at=row.read_at,
-        actor=actor,
+        actor=build_member_summary(row) if row.user_id else None,
         other_actor_count=row.other_actor_count,
         drawing=drawing,
         comment_body=row.body,

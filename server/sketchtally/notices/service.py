@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.core.database import fetch_rows
-from sketchtally.core.errors import NotFoundError
+from sketchtally.core.errors import ResourceNotFoundError
 from sketchtally.live_updates.events import NoticesChangedEvent
 from sketchtally.live_updates.service import publish_event, publish_events
 from sketchtally.models.like import Like
@@ -91,5 +91,5 @@ async def mark_notice_read(
         .returning(Notice.id)
     )
     if updated_notice_id is None:
-        raise NotFoundError(f"Notice {notice_id} does not exist")
+        raise ResourceNotFoundError("Notice", notice_id)
     await publish_event(session, event=NoticesChangedEvent(user_id=user_id))

@@ -77,7 +77,7 @@ async def get_prize_draw(
     )
 
 
-async def get_overview(session: AsyncSession, *, month: date) -> PrizeDrawOverview:
+async def get_prize_draw_overview(session: AsyncSession, *, month: date) -> PrizeDrawOverview:
     return PrizeDrawOverview(
         month=month,
         closes_at=get_closing_time(month),

@@ -24,7 +24,7 @@ async def get_prize_draw_overview(
 ) -> PrizeDrawOverview:
     """Return the prize of the member's current month and the winners of the latest draw."""
     month = get_month(get_local_date(current_time, member.time_zone))
-    return await queries.get_overview(session, month=month)
+    return await queries.get_prize_draw_overview(session, month=month)
 
 
 @router.get("/admin/draws")

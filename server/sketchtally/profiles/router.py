@@ -6,12 +6,16 @@ from sketchtally.auth.dependencies import ActiveMember, SignedInUser
 from sketchtally.core.body_limits import MAX_IMAGE_REQUEST_BYTES
 from sketchtally.core.dependencies import CurrentTime, DatabaseSession
 from sketchtally.core.pagination import Page
-from sketchtally.media.deletions import schedule_image_deletion
 from sketchtally.media.dependencies import ImageStoreDependency
 from sketchtally.media.schemas import ImageForm
-from sketchtally.media.uploads import store_image
+from sketchtally.media.thumbnails import store_thumbnail
 from sketchtally.models.user import User
-from sketchtally.profiles.schemas import HandleSelection, ProfileUpdate, TimeZoneResponse
+from sketchtally.profiles.schemas import (
+    HandleSelection,
+    OwnProfile,
+    ProfileUpdate,
+    TimeZoneResponse,
+)
 from sketchtally.profiles.service import (
     build_own_profile,
     replace_avatar,
@@ -19,8 +23,7 @@ from sketchtally.profiles.service import (
     update_profile,
 )
 from sketchtally.profiles.time_zones import list_selectable_time_zones
-from sketchtally.users.schemas import OwnProfile
-from sketchtally.users.service import lock_user
+from sketchtally.users.locking import lock_user
 
 router = APIRouter(tags=["profiles"])
 
@@ -60,25 +63,11 @@ async def upload_avatar(
     image_store: ImageStoreDependency,
     current_time: CurrentTime,
 ) -> OwnProfile:
-    """Replace the avatar. Only the thumbnail size is kept."""
-    async with store_image(
-        session,
-        image_store,
-        source=form.image.file,
-        crop_rect=form.crop_rect,
-        current_time=current_time,
-    ) as image:
+    async with store_thumbnail(session, image_store, form=form, current_time=current_time) as key:
         user = await lock_user(session, user_id=member.id)
         await replace_avatar(
-            session,
-            image_store,
-            user=user,
-            avatar_key=image.thumbnail_key,
-            current_time=current_time,
+            session, image_store, user=user, avatar_key=key, current_time=current_time
         )
-    await schedule_image_deletion(
-        session, image_store, keys=[image.image_key], current_time=current_time
-    )
     return build_own_profile(user, current_time=current_time)
 
 

@@ -9,9 +9,8 @@ from sketchtally.core.media_urls import build_media_url
 from sketchtally.media.deletions import schedule_image_deletion
 from sketchtally.media.store import ImageStore
 from sketchtally.models.user import User
-from sketchtally.profiles.schemas import HandleSelection, ProfileUpdate
+from sketchtally.profiles.schemas import HandleSelection, OwnProfile, ProfileUpdate
 from sketchtally.streaks.time_zones import change_time_zone
-from sketchtally.users.schemas import OwnProfile
 
 
 def build_own_profile(user: User, *, current_time: datetime) -> OwnProfile:

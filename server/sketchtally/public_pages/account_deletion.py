@@ -10,10 +10,10 @@ from pydantic import ValidationError
 from sqlalchemy import select
 
 from sketchtally.account_data.deletion import delete_account
+from sketchtally.auth.client_ip import ClientIp
 from sketchtally.auth.code_mail import CodePurpose
 from sketchtally.auth.codes import redeem_code, send_code
 from sketchtally.auth.schemas import CodeRequest, CodeVerification
-from sketchtally.auth.sign_in_limits import ClientIp
 from sketchtally.core.dependencies import (
     CurrentTime,
     DatabaseSession,

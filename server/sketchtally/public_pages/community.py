@@ -1,19 +1,18 @@
 """The home, gallery and drawing pages, which show what a visitor sees in the app."""
 
 from itertools import groupby
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Request
+from fastapi import APIRouter, Request
 from fastapi.responses import HTMLResponse
 
 from sketchtally.comments.queries import list_comments
 from sketchtally.core.dates import get_month
 from sketchtally.core.dependencies import CurrentTime, DatabaseSession, SettingsDependency
 from sketchtally.drawings.queries import get_visible_drawing
-from sketchtally.feed.schemas import FeedFilter
-from sketchtally.feed.service import fetch_feed_page
-from sketchtally.galleries.service import fetch_gallery_page, get_gallery
+from sketchtally.feed.schemas import FeedFilter, FeedFilterParameter
+from sketchtally.feed.service import list_feed_drawings
+from sketchtally.galleries.service import get_gallery, list_gallery_drawings
 from sketchtally.public_pages.rendering import PageRoute, render_page
 from sketchtally.themes.service import get_theme
 
@@ -25,13 +24,13 @@ async def render_home_page(
     request: Request,
     session: DatabaseSession,
     current_time: CurrentTime,
-    feed_filter: Annotated[FeedFilter, Query(alias="filter")] = FeedFilter.MONTH,
+    feed_filter: FeedFilterParameter = FeedFilter.MONTH,
     cursor: str | None = None,
 ) -> HTMLResponse:
     """Show the theme and feed of the UTC date, since a browser sends no time zone."""
     today = current_time.date()
     theme = await get_theme(session, month=get_month(today))
-    drawings = await fetch_feed_page(
+    drawings = await list_feed_drawings(
         session, feed_filter=feed_filter, local_date=today, viewer_id=None, cursor=cursor
     )
     return render_page(
@@ -58,16 +57,17 @@ async def render_gallery_page(
         session,
         handle=handle,
         viewer_id=None,
-        public_url=settings.public_url,
+        public_origin=settings.public_origin,
         current_time=current_time,
     )
-    drawings = await fetch_gallery_page(
+    drawings = await list_gallery_drawings(
         session, artist_id=gallery.id, viewer_id=None, cursor=cursor
     )
     month_groups = groupby(drawings.items, lambda drawing: get_month(drawing.local_date))
     return render_page(
         request,
         "gallery.html",
+        path=f"/u/{gallery.handle}",
         gallery=gallery,
         drawings=drawings,
         drawings_by_month={month: list(group) for month, group in month_groups},

@@ -42,14 +42,14 @@ def render_page(
     request: Request, template_name: str, *, status: int = HTTPStatus.OK, **variables: object
 ) -> HTMLResponse:
     settings: Settings = request.app.state.settings
-    html = _templates.get_template(template_name).render(
-        origin=str(settings.public_url).rstrip("/"),
-        path=request.url.path,
-        version=request.app.version,
-        operator_name=settings.operator_name,
-        operator_email=settings.operator_email,
-        **variables,
-    )
+    default_variables = {
+        "origin": settings.public_origin,
+        "path": request.url.path,
+        "version": request.app.version,
+        "operator_name": settings.operator_name,
+        "operator_email": settings.operator_email,
+    }
+    html = _templates.get_template(template_name).render(default_variables | variables)
     return HTMLResponse(html, status, _PAGE_HEADERS)
 
 

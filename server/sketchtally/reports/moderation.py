@@ -10,12 +10,12 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sketchtally.core.errors import ConflictError, ErrorCode, NotFoundError
+from sketchtally.core.errors import ConflictError, ErrorCode, ResourceNotFoundError
 from sketchtally.media.store import ImageStore
 from sketchtally.models.moderation_action import ModerationAction, ModerationActionType
 from sketchtally.models.report import REPORT_IS_OPEN, Report, ReportStatus, ReportTargetType
 from sketchtally.reports.sanctions import apply_sanction, revert_sanction
-from sketchtally.users.service import lock_user
+from sketchtally.users.locking import lock_user
 
 _RowT = TypeVar("_RowT", Report, ModerationAction)
 
@@ -89,7 +89,7 @@ async def _get_with_owner_lock(session: AsyncSession, model: type[_RowT], row_id
         await lock_user(session, user_id=row.target_user_id)
         row = await session.get(model, row_id, populate_existing=True)
     if row is None:
-        raise NotFoundError(f"{model.__name__} {row_id} does not exist")
+        raise ResourceNotFoundError(model.__name__, row_id)
     return row
 
 

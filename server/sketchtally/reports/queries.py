@@ -8,6 +8,7 @@ from sqlalchemy.orm import aliased
 
 from sketchtally.core.media_urls import build_media_url
 from sketchtally.core.pagination import AnyRow, AnySelect, KeysetQuery, Page
+from sketchtally.core.sql_json import build_json_object
 from sketchtally.models.comment import Comment
 from sketchtally.models.drawing import Drawing
 from sketchtally.models.moderation_action import ModerationAction, ModerationActionType
@@ -33,10 +34,12 @@ def _select_targets(
     model: type[Report | ModerationAction], is_related_report: ColumnElement[bool]
 ) -> AnySelect:
     """Select the fields of `ReportedTarget` for each row of `model`."""
-    report_summary = func.json_build_object(
-        *("id", _related_report.id),
-        *("reason", _related_report.reason),
-        *("reporter_handle", _reporter.handle),
+    report_summary = build_json_object(
+        {
+            "id": _related_report.id,
+            "reason": _related_report.reason,
+            "reporter_handle": _reporter.handle,
+        }
     )
     oldest_reports = (
         select(report_summary)

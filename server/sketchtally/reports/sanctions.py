@@ -12,7 +12,7 @@ from sketchtally.models.moderation_action import ModerationAction
 from sketchtally.models.notice import NoticeType
 from sketchtally.models.report import ReportTargetType
 from sketchtally.notices.service import create_notice
-from sketchtally.users.service import lock_user
+from sketchtally.users.locking import lock_user
 
 
 async def apply_sanction(

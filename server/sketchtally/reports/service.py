@@ -13,7 +13,7 @@ from sketchtally.models.comment import Comment
 from sketchtally.models.drawing import DRAWING_IS_VISIBLE, Drawing
 from sketchtally.models.report import REPORT_IS_OPEN, Report, ReportTargetType
 from sketchtally.models.user import User
-from sketchtally.users.service import lock_user
+from sketchtally.users.locking import lock_users
 
 
 async def create_report(
@@ -62,8 +62,7 @@ async def _lock_target(
     select_owner_id = _select_owner_id(target_type, target_id)
     owner_id = await session.scalar(select_owner_id)
     if owner_id is not None:
-        for user_id in sorted({reporter_id, owner_id}):
-            await lock_user(session, user_id=user_id)
+        await lock_users(session, user_ids={reporter_id, owner_id})
         owner_id = await session.scalar(select_owner_id.with_for_update(read=True))
     if owner_id is None:
         raise NotFoundError(f"targetId {target_id} is not a visible {target_type}")

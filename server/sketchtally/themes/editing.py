@@ -7,7 +7,7 @@ from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.core.dates import format_month
-from sketchtally.core.errors import ConflictError, ErrorCode, NotFoundError
+from sketchtally.core.errors import ConflictError, ErrorCode, ResourceNotFoundError
 from sketchtally.media.deletions import schedule_image_deletion
 from sketchtally.media.store import ImageStore
 from sketchtally.models.theme import Theme
@@ -50,7 +50,7 @@ async def replace_cover(
 async def _lock_theme(session: AsyncSession, theme_id: UUID) -> Theme:
     theme = await session.get(Theme, theme_id, with_for_update=True)
     if theme is None:
-        raise NotFoundError(f"Theme {theme_id} does not exist")
+        raise ResourceNotFoundError("Theme", theme_id)
     return theme
 
 

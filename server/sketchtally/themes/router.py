@@ -10,10 +10,9 @@ from sketchtally.core.dates import Month, format_month
 from sketchtally.core.dependencies import CurrentTime, DatabaseSession
 from sketchtally.core.errors import NotFoundError
 from sketchtally.core.pagination import Page
-from sketchtally.media.deletions import schedule_image_deletion
 from sketchtally.media.dependencies import ImageStoreDependency
 from sketchtally.media.schemas import ImageForm
-from sketchtally.media.uploads import store_image
+from sketchtally.media.thumbnails import store_thumbnail
 from sketchtally.themes import editing, service
 from sketchtally.themes.rules import get_latest_public_month
 from sketchtally.themes.schemas import ThemeCreation, ThemeResponse, ThemeUpdate
@@ -71,23 +70,9 @@ async def upload_theme_cover(
     image_store: ImageStoreDependency,
     current_time: CurrentTime,
 ) -> ThemeResponse:
-    async with store_image(
-        session,
-        image_store,
-        source=form.image.file,
-        crop_rect=form.crop_rect,
-        current_time=current_time,
-    ) as image:
-        # A cover is never shown larger than a thumbnail.
-        await schedule_image_deletion(
-            session, image_store, keys=[image.image_key], current_time=current_time
-        )
+    async with store_thumbnail(session, image_store, form=form, current_time=current_time) as key:
         return await editing.replace_cover(
-            session,
-            image_store,
-            theme_id=theme_id,
-            cover_key=image.thumbnail_key,
-            current_time=current_time,
+            session, image_store, theme_id=theme_id, cover_key=key, current_time=current_time
         )
 
 

@@ -4,6 +4,7 @@ import re
 from datetime import date, datetime
 
 from sketchtally.core.dates import get_local_date, get_month
+from sketchtally.core.text import normalize_text
 
 _EARLIEST_TIME_ZONE = "Pacific/Kiritimati"
 _LIST_MARKER_PATTERN = re.compile(
@@ -27,7 +28,7 @@ def get_latest_public_month(current_time: datetime) -> date:
 
 def parse_daily_ideas(text: str) -> list[str]:
     """Return one idea for each line of `text` that is not blank, without its list marker."""
-    lines = [line.strip() for line in text.splitlines() if line.strip()]
+    lines = [line.strip() for line in normalize_text(text).splitlines() if line.strip()]
     if _has_bare_line_numbers(lines):
         lines = [re.sub(r"^\d+\s+", "", line) for line in lines]
     ideas = (_LIST_MARKER_PATTERN.sub("", line) for line in lines)

@@ -1,1 +1,1 @@
-"""Account look-ups and schemas that other features share."""
+"""Locks, look-ups and schemas of members that other features share."""

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.models.challenge import Challenge
 from sketchtally.models.comment import Comment
-from sketchtally.users.service import lock_user
+from sketchtally.users.locking import lock_user
 
 
 async def find_created_row_id(

@@ -1,12 +1,8 @@
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
-
+from sketchtally.core.media_urls import build_media_url
+from sketchtally.core.pagination import AnyRow
 from sketchtally.core.schemas import Schema
-from sketchtally.models.user import REMINDER_TIME_PATTERN, Role
-
-ReminderTime = Annotated[str, Field(pattern=REMINDER_TIME_PATTERN)]
 
 
 class MemberSummary(Schema):
@@ -17,16 +13,8 @@ class MemberSummary(Schema):
     avatar_url: str | None
 
 
-class OwnProfile(Schema):
-    """An account as its owner sees it. `handle` is null until it is chosen."""
-
-    id: UUID
-    email: str
-    handle: str | None
-    bio: str
-    avatar_url: str | None
-    time_zone: str
-    utc_offset_minutes: int
-    role: Role
-    reminder_time: ReminderTime | None
-    is_suspended: bool
+def build_member_summary(row: AnyRow) -> MemberSummary:
+    """Map a row that has the columns `user_id`, `handle` and `avatar_key`."""
+    return MemberSummary(
+        id=row.user_id, handle=row.handle, avatar_url=build_media_url(row.avatar_key)
+    )

@@ -26,12 +26,21 @@ async def test_first_sign_in_creates_an_account_without_a_handle(client, mailer)
     assert (profile["email"], profile["handle"], profile["role"]) == (EMAIL, None, "member")
 
 
-async def test_letter_case_and_spaces_in_the_address_reach_the_same_account(
-    client, mailer, create_member
+@pytest.mark.parametrize(
+    "typed_email",
+    [
+        "A@Example.com ",
+        "\N{LEFT-TO-RIGHT EMBEDDING}a@example.com\N{POP DIRECTIONAL FORMATTING}",
+        "\N{FULLWIDTH LATIN SMALL LETTER A}\N{FULLWIDTH COMMERCIAL AT}example.com",
+    ],
+    ids=ascii,
+)
+async def test_address_reaches_the_same_account_however_it_is_typed(
+    client, mailer, create_member, typed_email
 ):
     member = await create_member(email="a@example.com")
 
-    tokens = await sign_in(client, mailer, "A@Example.com ")
+    tokens = await sign_in(client, mailer, typed_email)
 
     profile = (await client.get("/me", headers=build_auth_headers(tokens))).json()
     assert tokens["needsHandle"] is False
@@ -63,7 +72,7 @@ async def test_malformed_address_is_refused_without_being_quoted(client, mailer,
     assert mailer.last_recipient is None
 
 
-@pytest.mark.parametrize("separator", [" ", "\N{NO-BREAK SPACE}"])
+@pytest.mark.parametrize("separator", [" ", "\N{NO-BREAK SPACE}", "\N{ZERO WIDTH SPACE}"])
 async def test_pasted_code_may_contain_spaces(client, mailer, separator):
     code = await receive_code(client, mailer)
 

@@ -35,9 +35,19 @@ async def test_validation_message_quotes_no_code(client):
     assert "123456" not in response.text
 
 
-@pytest.mark.parametrize("body", [b"{", b"[]", rb'{"bio": "\ud800"}', rb'{"timeZone": "\ud800"}'])
+@pytest.mark.parametrize(
+    "body", [b"{", b"[]", b'{"bio": "\xff"}', rb'{"bio": "\ud800"}', rb'{"timeZone": "\ud800"}']
+)
 async def test_malformed_json_is_a_validation_error(member, body):
     response = await member.client.patch("/me", content=body, headers=JSON_HEADERS)
+
+    assert get_error(response) == (422, "validation_failed")
+
+
+async def test_malformed_multipart_body_is_a_validation_error(member):
+    headers = {"Content-Type": "multipart/form-data"}
+
+    response = await member.client.post("/drawings", content=b"no boundary", headers=headers)
 
     assert get_error(response) == (422, "validation_failed")
 

@@ -110,7 +110,7 @@ async def test_job_retries_failed_deletion(image_store, delete_images, run_delet
 async def test_deletion_returns_when_store_does_not_answer(session, image_store, current_time):
     image_store.delete_image = lambda key: asyncio.Event().wait()
     await add_pending_deletions(session, keys=["a.jpg"], delete_after=current_time)
-    await delete_pending_images(session, image_store, keys=["a.jpg"], time_limit_seconds=0)
+    await delete_pending_images(session, image_store, keys=["a.jpg"], timeout_seconds=0)
     assert await session.scalar(select(PendingImageDeletion.image_key)) == "a.jpg"
 
 

@@ -5,7 +5,7 @@ from sqlalchemy import text
 
 from sketchtally.core.dependencies import DatabaseSession
 from sketchtally.main import create_app
-from sketchtally.users.service import lock_user
+from sketchtally.users.locking import lock_user
 from test.support.api.drawings import send_drawing
 from test.support.api.responses import get_error
 from test.support.clients import create_client

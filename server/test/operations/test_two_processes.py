@@ -2,6 +2,9 @@
 
 import asyncio
 import json
+import re
+import sys
+from pathlib import Path
 
 import pytest
 from websockets.asyncio.client import connect
@@ -50,3 +53,25 @@ async def test_live_updates_are_shared(clients, member, clock):
         event = json.loads(await socket.recv())
 
     assert (event["drawingId"], event["likeCount"]) == (drawing["id"], 1)
+
+
+async def test_each_job_runs_once(environment, tmp_path):
+    async def run_job_process():
+        process = await asyncio.create_subprocess_exec(
+            sys.executable,
+            Path(__file__).with_name("job_process.py"),
+            env=environment,
+            cwd=tmp_path,
+            stderr=asyncio.subprocess.PIPE,
+        )
+        _, log = await process.communicate()
+        assert process.returncode == 0, log.decode()
+        return log.decode()
+
+    logs = await asyncio.gather(run_job_process(), run_job_process())
+
+    assert sorted(re.findall(r"Job (\w+) finished", "".join(logs))) == [
+        "delete_expired_auth_rows",
+        "reset_expired_streaks",
+        "retry_image_deletions",
+    ]

@@ -10,6 +10,7 @@ from sketchtally.themes.rules import parse_daily_ideas
         "Fern\r\nPine cone\r\n",
         "\n  Fern  \n\n \t \nPine cone\n\n",
         "1. Fern\n2. Pine cone",
+        "\N{BYTE ORDER MARK}1. Fern\r\n2. Pine cone",
         "1.Fern\n2.Pine cone\n3.",
         "01) Fern\n02) Pine cone",
         "(1) Fern\n(2) Pine cone",
