@@ -5,6 +5,7 @@ import os
 from datetime import datetime
 
 import click
+import email_validator
 import uvicorn
 
 from dev.app import create_development_app
@@ -39,6 +40,8 @@ def run_development_server(
     settings = create_development_settings(database_url=get_database_url(), public_url=public_url)
     # One line per request would scroll the sign-in codes out of the terminal.
     configure_logging(settings.log_level if "log_level" in settings.model_fields_set else "WARNING")
+    # Accepts addresses under the reserved domain .test, since no mail is delivered.
+    email_validator.TEST_ENVIRONMENT = True
     image_store = create_image_store(settings)
     clock = AdjustableClock()
     if start_time:

@@ -5,13 +5,16 @@ from ipaddress import ip_address
 
 from fastapi import APIRouter, Depends, Request
 from pydantic import AwareDatetime
+from sqlalchemy import delete
 
 from dev.clock import AdjustableClock
 from dev.mailer import FakeMailer
 from dev.seed.members import SAMPLE_MEMBERS
 from sketchtally.auth.email_addresses import EmailAddress
+from sketchtally.core.dependencies import DatabaseSession
 from sketchtally.core.errors import ErrorCode, ForbiddenError, NotFoundError
 from sketchtally.core.schemas import Schema
+from sketchtally.models.rate_limit_counter import RateLimitCounter
 
 
 class SentCode(Schema):
@@ -73,11 +76,15 @@ def create_development_router(clock: AdjustableClock, mailer: FakeMailer) -> API
         return ClockResponse(current_time=clock.get_current_time(), is_frozen=clock.is_frozen)
 
     @router.put("/clock")
-    async def set_clock(body: ClockUpdate) -> ClockResponse:
+    async def set_clock(body: ClockUpdate, session: DatabaseSession) -> ClockResponse:
+        previous_time = clock.get_current_time()
         if body.current_time is None:
             clock.restore_real_time()
         else:
             clock.set_time(body.current_time, is_frozen=body.is_frozen)
+        if clock.get_current_time() < previous_time:
+            # Their windows would otherwise last until the clock is at previous_time again.
+            await session.execute(delete(RateLimitCounter))
         return await get_clock()
 
     return router

@@ -1,14 +1,11 @@
 from dataclasses import dataclass, field
 from datetime import datetime
-from pathlib import Path
 from random import Random
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.media.store import ImageStore
 from sketchtally.models.user import User
-
-SAMPLE_IMAGE_DIRECTORY = Path(__file__).parent / "images"
 
 
 @dataclass(frozen=True)
@@ -21,8 +18,3 @@ class SeedContext:
     random_generator: Random = field(default_factory=lambda: Random(0))
     # Filled by the first step, `seed_members`.
     members_by_handle: dict[str, User] = field(default_factory=dict)
-
-
-def read_sample_image(name: str) -> bytes:
-    """Return the content of images/`name`.jpg."""
-    return (SAMPLE_IMAGE_DIRECTORY / f"{name}.jpg").read_bytes()

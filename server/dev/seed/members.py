@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from dev.seed.context import SeedContext
-from dev.seed.thumbnails import store_sample_thumbnail
+from dev.seed.sample_images import store_sample_thumbnail
 from sketchtally.core.dates import get_local_date
 from sketchtally.models.user import Role, User
 

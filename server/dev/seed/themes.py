@@ -1,9 +1,10 @@
 from dataclasses import dataclass
 
 from dev.seed.context import SeedContext
-from dev.seed.thumbnails import store_sample_thumbnail
-from sketchtally.core.dates import add_months, get_month
+from dev.seed.sample_images import store_sample_thumbnail
+from sketchtally.core.dates import add_months
 from sketchtally.models.theme import Theme
+from sketchtally.themes.rules import get_latest_public_month
 
 
 @dataclass(frozen=True)
@@ -51,8 +52,8 @@ _SAMPLE_THEMES = (
 
 
 async def seed_themes(context: SeedContext) -> None:
-    """Add themes for the current month and the two before it. Next month has none yet."""
-    current_month = get_month(context.current_time.date())
+    """Add themes for the latest month that has begun in any time zone, and the two before it."""
+    current_month = get_latest_public_month(context.current_time)
     for month_offset, sample in enumerate(_SAMPLE_THEMES):
         context.session.add(
             Theme(

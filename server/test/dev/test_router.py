@@ -34,6 +34,15 @@ async def test_clock_can_be_frozen_at_an_instant(client):
     assert response.json() == {"currentTime": "2027-03-01T08:00:00Z", "isFrozen": True}
 
 
+async def test_moving_the_clock_back_lifts_a_rate_limit(client, settings):
+    settings.sign_in_requests_per_ip_per_hour = 1
+    await request_code(client)
+
+    await client.put("/dev/clock", json={"currentTime": "2026-12-01T12:00Z"})
+
+    assert (await request_code(client)).status_code == 204
+
+
 async def test_null_restores_real_time(client, clock):
     clock.set_time("2001-01-01T00:00Z")
 
