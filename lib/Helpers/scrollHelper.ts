@@ -17,10 +17,6 @@ export function getOffsetShowingInput(
   viewport: Bounds,
   fontScale: number,
 ): number {
-  if (viewport.height === 0) {
-    // An input with `autoFocus` gets focus before the first layout.
-    return viewport.top;
-  }
   const labelTop = input.top - LABEL_HEIGHT * fontScale;
   const errorBottom = input.top + input.height + ERROR_HEIGHT * fontScale;
   return Math.max(

@@ -41,7 +41,9 @@ export function useScrollToInput(
   const isMotionReduced = useReducedMotion();
 
   function scrollToInput(): void {
-    if (!inputRef.current?.isFocused() || !contentRef.current) {
+    // An input with `autoFocus` gets focus before the first layout.
+    const hasLayout = viewport.current.height > 0;
+    if (!hasLayout || !inputRef.current?.isFocused() || !contentRef.current) {
       return;
     }
     inputRef.current.measureLayout(

@@ -7,7 +7,6 @@ test.each([
   ['shows the error of an input below', {top: 0, height: 300}, 202],
   ['shows the label of an input above', {top: 500, height: 300}, 372],
   ['prefers the error in a short viewport', {top: 500, height: 100}, 402],
-  ['stays before the first layout', {top: 0, height: 0}, 0],
 ])('the offset %s', (_name, viewport, expectedOffset) => {
   expect(getOffsetShowingInput(INPUT, viewport, 1)).toBe(expectedOffset);
 });
