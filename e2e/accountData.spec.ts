@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import {MEMBER_EMAIL} from './support/ApiDriver';
 import type {AppDriver} from './support/AppDriver';
 import {expect, test} from './support/fixtures';
+import {dropNextResponse} from './support/networkFaults';
 import {submitDrawing} from './support/postingSteps';
 import {openSettings} from './support/settingsSteps';
 
@@ -45,6 +46,17 @@ test('deleting the account drops its queued uploads', async ({
   await deleteAccount(app);
 
   expect(await readStorage()).not.toContain('Unsent sketch');
+});
+
+test('a deletion whose response is lost does not ask for a new sign-in', async ({
+  app,
+  page,
+}) => {
+  await dropNextResponse(page, 'DELETE', /\/me\?/);
+
+  await deleteAccount(app);
+
+  await expect(app.getButton('Join')).toBeVisible();
 });
 
 test('the export hands every drawing to the share sheet', async ({

@@ -1,6 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {PostedParams} from './Posted';
+import type {PostedUpload} from './Uploads';
 
 export type TabParamList = {
   Feed: undefined;
@@ -29,7 +29,7 @@ export type RootStackParamList = {
   DrawingForm: {challengeId?: string; clientUploadId?: string} | undefined;
   EditDrawing: {drawingId: string};
   EditProfile: undefined;
-  Posted: PostedParams;
+  Posted: PostedUpload;
   PrizeWon: {month: string};
   Report: {targetType: 'drawing' | 'comment' | 'member'; targetId: string};
   TimeZone: undefined;

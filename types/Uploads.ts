@@ -34,14 +34,19 @@ export interface UploadRecord extends Omit<UploadDraft, 'image'> {
  * `retrying` waits out a backoff delay, `failed` has used all its attempts, and
  * `refused` is never sent again.
  */
-export type UploadStatus =
-  'waiting' | 'uploading' | 'retrying' | 'failed' | 'refused';
+type UploadStatus = 'waiting' | 'uploading' | 'retrying' | 'failed' | 'refused';
 
 export interface QueuedUpload extends UploadRecord {
   status: UploadStatus;
   failedAttemptCount: number;
 }
 
+export interface PostedUpload {
+  result: PostedDrawingResponse;
+  /** The challenges that were ticked. */
+  challengeIds: string[];
+}
+
 export type UploadOutcome =
-  | {status: 'posted'; result: PostedDrawingResponse}
+  | ({status: 'posted'} & PostedUpload)
   | {status: Exclude<UploadStatus, 'uploading'>};

@@ -1,23 +1,34 @@
 import {useAnnouncement} from '../../lib/Hooks/useAnnouncement';
 import {useDeepLinks} from '../../lib/Hooks/useDeepLinks';
-import {useIsOffline, useReachabilityProbe} from '../../lib/Hooks/useIsOffline';
+import {useExpiryWarningSync} from '../../lib/Hooks/useExpiryWarningSync';
+import {useIsOffline} from '../../lib/Hooks/useIsOffline';
 import {useLiveUpdates} from '../../lib/Hooks/useLiveUpdates';
+import {usePublicDataPrefetch} from '../../lib/Hooks/usePrefetch';
 import {usePrizeWinAnnouncement} from '../../lib/Hooks/usePrizeWinAnnouncement';
 import {useProfileSync} from '../../lib/Hooks/useProfile';
+import {useReachabilityProbe} from '../../lib/Hooks/useReachabilityProbe';
 import {useReminderSync} from '../../lib/Hooks/useReminderSync';
-import {useSessionTransitions} from '../../lib/Hooks/useSessionTransitions';
-import {useUploadQueueSync} from '../../lib/Hooks/useUploadQueueSync';
+import {useSignInAfterExpiry} from '../../lib/Hooks/useSignInAfterExpiry';
+import {useViewer} from '../../lib/Hooks/useViewer';
+import {useViewerCacheSync} from '../../lib/Hooks/useViewerCacheSync';
+import MemberEffects from './MemberEffects';
+
+interface Props {
+  shouldOpenInitialUrl: boolean;
+}
 
 /** Runs the effects that belong to no screen. */
-export default function AppEffects() {
-  useSessionTransitions();
+export default function AppEffects({shouldOpenInitialUrl}: Props) {
+  useViewerCacheSync();
+  useSignInAfterExpiry();
   useProfileSync();
   useReachabilityProbe();
   useAnnouncement(useIsOffline() ? 'Offline' : null);
-  useDeepLinks();
-  useUploadQueueSync();
+  useDeepLinks(shouldOpenInitialUrl);
+  useExpiryWarningSync();
   useReminderSync();
   useLiveUpdates();
   usePrizeWinAnnouncement();
-  return null;
+  usePublicDataPrefetch();
+  return useViewer() && <MemberEffects />;
 }

@@ -18,6 +18,8 @@ interface Props {
 export default function AppShell({services}: Props) {
   const {background} = useColors();
   const [isNavigationReady, setIsNavigationReady] = useState(false);
+  // The launch link may have caused the render error, so recovery does not reopen it.
+  const [hasRecovered, setHasRecovered] = useState(false);
   const theme = useMemo(
     () => ({...DefaultTheme, colors: {...DefaultTheme.colors, background}}),
     [background],
@@ -26,6 +28,7 @@ export default function AppShell({services}: Props) {
   /** Cached data may have caused the render error, so recovery discards it. */
   function resetAfterError(): void {
     setIsNavigationReady(false);
+    setHasRecovered(true);
     services.queryClient.clear();
   }
 
@@ -38,12 +41,16 @@ export default function AppShell({services}: Props) {
           <NavigationContainer
             theme={theme}
             documentTitle={{enabled: false}}
+            // A dialog belongs to the screen that opened it.
+            onStateChange={services.dialogs.dismissDialog}
             onReady={() => setIsNavigationReady(true)}>
             <DialogHost>
               <RootNavigator />
             </DialogHost>
             <ToastHost />
-            {isNavigationReady && <AppEffects />}
+            {isNavigationReady && (
+              <AppEffects shouldOpenInitialUrl={!hasRecovered} />
+            )}
           </NavigationContainer>
         </ErrorBoundary>
       </QueryClientProvider>

@@ -57,6 +57,7 @@ export default function PagedList<Item>({
           : undefined
       }
       onEndReachedThreshold={1.5}
+      onStartReached={() => query.isAutoRefetchDisabled && query.refetch()}
       refreshControl={<PullToRefresh onRefresh={refreshAll} />}
       CellRendererComponent={PagedListCell}
       ListEmptyComponent={query.items ? emptyState : unloadedState}

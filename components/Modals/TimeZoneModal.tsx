@@ -1,4 +1,4 @@
-import {useTimeZoneChange} from '../../lib/Hooks/useTimeZones';
+import {useTimeZoneChange} from '../../lib/Hooks/useTimeZoneChange';
 import {useMember} from '../../lib/Hooks/useViewer';
 import type {RootScreenProps} from '../../types/Navigation';
 import TimeZonePicker from '../Controls/TimeZonePicker';

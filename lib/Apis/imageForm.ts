@@ -13,3 +13,13 @@ export async function buildImageForm(
   }
   return form;
 }
+
+/** Returns the API client's options for a route whose body is one image. */
+export async function buildImageRequest(
+  files: FileAdapter,
+  image: UploadImage,
+): Promise<{body: {image: string}; bodySerializer(): FormData}> {
+  const form = await buildImageForm(files, image);
+  // The generated type of a file field is `string`, so `bodySerializer` supplies the file.
+  return {body: {image: image.uri}, bodySerializer: () => form};
+}

@@ -15,12 +15,12 @@ interface LiveSocketOptions {
 }
 
 /** Doubles the delay after each failure. Jitter spreads clients out after a server restart. */
-function getReconnectDelay(failureCount: number): number {
-  const maxDelay = Math.min(
+function getReconnectDelayMs(failureCount: number): number {
+  const maxDelayMs = Math.min(
     FIRST_RECONNECT_DELAY_MS * 2 ** failureCount,
     MAX_RECONNECT_DELAY_MS,
   );
-  return (maxDelay * (1 + Math.random())) / 2;
+  return (maxDelayMs * (1 + Math.random())) / 2;
 }
 
 /** Keeps a connection to `/live` open until the returned function is called. */
@@ -29,9 +29,9 @@ export function openLiveSocket(options: LiveSocketOptions): () => void {
   let timer: ReturnType<typeof setTimeout>;
   let failureCount = 0;
 
-  function restartTimer(onTimeout: () => void, delay: number): void {
+  function restartTimer(onTimeout: () => void, delayMs: number): void {
     clearTimeout(timer);
-    timer = setTimeout(onTimeout, delay);
+    timer = setTimeout(onTimeout, delayMs);
   }
 
   function closeSocket(): void {
@@ -42,7 +42,7 @@ export function openLiveSocket(options: LiveSocketOptions): () => void {
 
   function scheduleReconnect(): void {
     closeSocket();
-    restartTimer(connectSocket, getReconnectDelay(failureCount));
+    restartTimer(connectSocket, getReconnectDelayMs(failureCount));
     failureCount += 1;
   }
 

@@ -1,23 +1,15 @@
-import type {DehydratedState, InfiniteData} from '@tanstack/react-query';
+import type {DehydratedState} from '@tanstack/react-query';
+import type {PagedData} from '../../types/Paging';
 import {hasErrorCode} from './errorHelper';
+import {trimPages} from './pagingHelper';
 
 const MAX_QUERIES_PER_KIND = 8;
 const MAX_PAGES_PER_QUERY = 3;
 
 type DehydratedQuery = DehydratedState['queries'][number];
 
-function isPagedData(data: unknown): data is InfiniteData<unknown> {
+function isPagedData(data: unknown): data is PagedData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
-}
-
-export function trimPages<Page>(
-  data: InfiniteData<Page>,
-  pageCount: number,
-): InfiniteData<Page> {
-  return {
-    pages: data.pages.slice(0, pageCount),
-    pageParams: data.pageParams.slice(0, pageCount),
-  };
 }
 
 /** Keeps the query's data, without its last error, and marks it for a refetch. */

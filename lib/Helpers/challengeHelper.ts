@@ -12,7 +12,7 @@ export const STATUSES_BY_FILTER: Record<ChallengeFilter, ChallengeStatus[]> = {
 };
 
 /** The stored status, refined by the challenge's dates. */
-export type ChallengeState = ChallengeStatus | 'upcoming' | 'ended';
+type ChallengeState = ChallengeStatus | 'upcoming' | 'ended';
 
 export function getChallengeState(
   {status, startDate, endDate}: ChallengeResponse,

@@ -4,7 +4,7 @@ export const APP_LINKS = {
   today: 'sketchtally://today',
 };
 
-export type DeepLink =
+type DeepLink =
   | {type: 'drawing'; drawingId: string}
   | {type: 'gallery'; handle: string}
   | {type: keyof typeof APP_LINKS};

@@ -21,6 +21,7 @@ export const queryKeys = {
       handle.toLowerCase(),
     ],
     theme: (month: string) => ['drawingLists', 'theme', month],
+    allChallenges: ['drawingLists', 'challenge'],
     challenge: (challengeId: string) => [
       'drawingLists',
       'challenge',
@@ -42,7 +43,6 @@ export const queryKeys = {
     detail: (handle: string) => ['galleries', 'detail', handle.toLowerCase()],
   },
   themes: {
-    all: ['themes'],
     list: ['themes', 'list'],
     detail: (month: string) => ['themes', 'detail', month],
   },

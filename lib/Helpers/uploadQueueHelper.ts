@@ -1,3 +1,4 @@
+import type {PostedDrawingResponse} from '../../types/ApiSchema';
 import type {
   QueuedUpload,
   RefusalReason,
@@ -23,6 +24,14 @@ export function createQueuedUpload(record: UploadRecord): QueuedUpload {
 /** True for a theme post that will count for its date once it is sent. */
 export function isPendingThemePost(upload: QueuedUpload): boolean {
   return upload.themeTicked && upload.status !== 'refused';
+}
+
+/** True when a post that uploads in the background gets the celebration screen instead of a toast. */
+export function shouldCelebrate({
+  earnedAchievements,
+  completedChallenges,
+}: PostedDrawingResponse): boolean {
+  return earnedAchievements.length > 0 || completedChallenges.length > 0;
 }
 
 /** Returns null when repeating the request that failed with `error` may succeed. */

@@ -1,11 +1,11 @@
-import type {
-  QueuedUpload,
-  RefusalReason,
-  UploadOutcome,
-} from '../../types/Uploads';
+import type {PostedDrawingResponse} from '../../types/ApiSchema';
+import type {QueuedUpload, RefusalReason} from '../../types/Uploads';
 import {formatDate} from './dateHelper';
 import {ERROR_MESSAGES} from './errorMessageHelper';
 import {formatQuantity} from './textHelper';
+
+export const UPLOAD_STOPPED_MESSAGE =
+  "A drawing hasn't posted yet. It's saved on Today.";
 
 interface UploadText {
   title: string;
@@ -70,22 +70,13 @@ export function describeUpload(
       };
 }
 
-/** Returns the toast for an upload in the background, or null while it continues. */
-export function describeOutcome(outcome: UploadOutcome): string | null {
-  if (outcome.status === 'failed' || outcome.status === 'refused') {
-    return "A drawing hasn't posted yet. It's saved on Today.";
-  }
-  if (outcome.status !== 'posted') {
-    return null;
-  }
-  const {localDate, earnedAchievements, skippedChallengeIds} = outcome.result;
-  const sentences = [
-    `Posted for ${formatDate(localDate, 'weekdayDayMonth')}.`,
-    ...earnedAchievements.map(({name}) => `New achievement: ${name}.`),
-  ];
-  if (skippedChallengeIds.length > 0) {
-    const quantity = formatQuantity(skippedChallengeIds.length, 'challenge');
-    sentences.push(`${quantity} had stopped taking drawings.`);
-  }
-  return sentences.join(' ');
+/** Returns the toast for a drawing that uploaded in the background. */
+export function describePostedDrawing({
+  localDate,
+  skippedChallengeIds,
+}: PostedDrawingResponse): string {
+  const message = `Posted for ${formatDate(localDate, 'weekdayDayMonth')}.`;
+  return skippedChallengeIds.length > 0
+    ? `${message} ${formatQuantity(skippedChallengeIds.length, 'challenge')} had stopped taking drawings.`
+    : message;
 }

@@ -1,16 +1,23 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import type {AchievementProgress} from '../../types/ApiSchema';
+import type {QueryDefinition} from '../../types/Queries';
 import {readData} from '../Apis/httpClient';
 import {queryKeys} from '../Helpers/queryKeyHelper';
 import {useRefetchOnDateChange} from './useRefetchOnDateChange';
 import {useServices} from './useServices';
 
-export function useAchievements(): UseQueryResult<AchievementProgress[]> {
+export function useAchievementsOptions(): QueryDefinition<
+  AchievementProgress[]
+> {
   const {api} = useServices();
-  const query = useQuery({
+  return {
     queryKey: queryKeys.progress.achievements,
     queryFn: async () => (await readData(api.GET('/achievements'))).items,
-  });
+  };
+}
+
+export function useAchievements(): UseQueryResult<AchievementProgress[]> {
+  const query = useQuery(useAchievementsOptions());
   useRefetchOnDateChange(query.refetch);
   return query;
 }

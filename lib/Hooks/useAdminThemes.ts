@@ -3,7 +3,7 @@ import {useState} from 'react';
 import type {ThemeCreation, ThemeResponse} from '../../types/ApiSchema';
 import type {UploadImage} from '../../types/Uploads';
 import {readData} from '../Apis/httpClient';
-import {buildImageForm} from '../Apis/imageForm';
+import {buildImageRequest} from '../Apis/imageForm';
 import {queryKeys} from '../Helpers/queryKeyHelper';
 import {type PagedQuery, usePagedQuery} from './usePagedQuery';
 import {useServices} from './useServices';
@@ -50,13 +50,9 @@ export function useSaveTheme(existingThemeId: string | undefined): {
       setThemeId(id);
       const params = {path: {theme_id: id}};
       if (newCover) {
-        const form = await buildImageForm(adapters.files, newCover);
+        const request = await buildImageRequest(adapters.files, newCover);
         await readData(
-          api.PUT('/admin/themes/{theme_id}/cover', {
-            params,
-            body: {image: newCover.uri},
-            bodySerializer: () => form,
-          }),
+          api.PUT('/admin/themes/{theme_id}/cover', {params, ...request}),
         );
       } else if (isCoverRemoved) {
         await readData(api.DELETE('/admin/themes/{theme_id}/cover', {params}));

@@ -1,17 +1,14 @@
-import {
-  type InfiniteData,
-  type QueryClient,
-  type QueryKey,
-  useMutation,
-} from '@tanstack/react-query';
+import {type QueryClient, useMutation} from '@tanstack/react-query';
 import type {
   DrawingResponse,
   GalleryResponse,
   MemberSummary,
 } from '../../types/ApiSchema';
+import type {PagedData} from '../../types/Paging';
 import {readData} from '../Apis/httpClient';
+import {removeItems} from '../Helpers/pagingHelper';
 import {queryKeys} from '../Helpers/queryKeyHelper';
-import {type Page, type PagedQuery, usePagedQuery} from './usePagedQuery';
+import {type PagedQuery, usePagedQuery} from './usePagedQuery';
 import {useServices} from './useServices';
 
 interface BlockChange {
@@ -26,24 +23,6 @@ interface BlockActions {
   isPending: boolean;
 }
 
-function removeListedItems<Item>(
-  queryClient: QueryClient,
-  queryKey: QueryKey,
-  shouldRemove: (item: Item) => boolean,
-): void {
-  queryClient.setQueriesData<InfiniteData<Page<Item>>>(
-    {queryKey},
-    list =>
-      list && {
-        ...list,
-        pages: list.pages.map(page => ({
-          ...page,
-          items: page.items.filter(item => !shouldRemove(item)),
-        })),
-      },
-  );
-}
-
 function applyBlockChange(
   queryClient: QueryClient,
   {handle, isBlocked}: BlockChange,
@@ -53,16 +32,14 @@ function applyBlockChange(
     gallery => gallery && {...gallery, isBlocked},
   );
   if (isBlocked) {
-    removeListedItems<DrawingResponse>(
-      queryClient,
-      queryKeys.drawingLists.all,
-      drawing => drawing.artist.handle === handle,
+    queryClient.setQueriesData<PagedData<DrawingResponse>>(
+      {queryKey: queryKeys.drawingLists.all},
+      list => removeItems(list, drawing => drawing.artist.handle === handle),
     );
   } else {
-    removeListedItems<MemberSummary>(
-      queryClient,
-      queryKeys.blockedMembers,
-      member => member.handle === handle,
+    queryClient.setQueriesData<PagedData<MemberSummary>>(
+      {queryKey: queryKeys.blockedMembers},
+      list => removeItems(list, member => member.handle === handle),
     );
     queryClient.resetQueries({queryKey: queryKeys.drawingLists.member(handle)});
   }

@@ -4,7 +4,7 @@ import {formatDate} from '../Helpers/dateHelper';
 import {useDeleteChallenge, useUpdateChallenge} from './useChallengeMutations';
 import {useServices} from './useServices';
 
-export interface ChallengeActions {
+interface ChallengeActions {
   isPending: boolean;
   pauseChallenge(): void;
   resumeChallenge(): void;

@@ -1,5 +1,4 @@
 import {
-  type InfiniteData,
   type QueryClient,
   useMutation,
   type UseMutationResult,
@@ -9,10 +8,13 @@ import type {
   ChallengeResponse,
   ChallengeUpdate,
 } from '../../types/ApiSchema';
+import type {PagedData} from '../../types/Paging';
 import {readData} from '../Apis/httpClient';
 import {STATUSES_BY_FILTER} from '../Helpers/challengeHelper';
+import {ignoreNotFound} from '../Helpers/errorHelper';
+import {removeItems, replaceItem} from '../Helpers/pagingHelper';
 import {queryKeys} from '../Helpers/queryKeyHelper';
-import type {ChallengePage} from './useChallenges';
+import {useIdempotentRequest} from './useIdempotentRequest';
 import {useServices} from './useServices';
 
 export type ChallengeMutation<Variables> = UseMutationResult<
@@ -22,30 +24,20 @@ export type ChallengeMutation<Variables> = UseMutationResult<
 >;
 
 /** Shows the change in each cached list at once, then refetches. Null means deleted. */
-async function updateLists(
+function updateLists(
   queryClient: QueryClient,
   challengeId: string,
   challenge: ChallengeResponse | null,
-): Promise<void> {
-  const refetches = Object.entries(STATUSES_BY_FILTER).map(
-    ([filter, statuses]) => {
-      const queryKey = queryKeys.challenges.list(filter);
-      const replacement =
-        challenge && statuses.includes(challenge.status) ? [challenge] : [];
-      const updatePage = (page: ChallengePage) => ({
-        ...page,
-        items: page.items.flatMap(item =>
-          item.id === challengeId ? replacement : item,
-        ),
-      });
-      queryClient.setQueryData<InfiniteData<ChallengePage>>(
-        queryKey,
-        data => data && {...data, pages: data.pages.map(updatePage)},
-      );
-      return queryClient.invalidateQueries({queryKey});
-    },
-  );
-  await Promise.all(refetches);
+): void {
+  for (const [filter, statuses] of Object.entries(STATUSES_BY_FILTER)) {
+    const queryKey = queryKeys.challenges.list(filter);
+    queryClient.setQueryData<PagedData<ChallengeResponse>>(queryKey, list =>
+      challenge && statuses.includes(challenge.status)
+        ? replaceItem(list, challenge)
+        : removeItems(list, ({id}) => id === challengeId),
+    );
+    queryClient.invalidateQueries({queryKey});
+  }
 }
 
 function useChallengeMutation<Variables>(
@@ -70,9 +62,10 @@ function useChallengeMutation<Variables>(
 
 export function useCreateChallenge(): ChallengeMutation<ChallengeCreation> {
   const {api} = useServices();
-  return useChallengeMutation(body =>
+  const createChallenge = useIdempotentRequest((body: ChallengeCreation) =>
     readData(api.POST('/challenges', {body})),
   );
+  return useChallengeMutation(createChallenge);
 }
 
 export function useUpdateChallenge(
@@ -92,7 +85,9 @@ export function useDeleteChallenge(
   const params = {path: {challenge_id: challengeId}};
   return useMutation({
     mutationFn: () =>
-      readData(api.DELETE('/challenges/{challenge_id}', {params})),
+      readData(api.DELETE('/challenges/{challenge_id}', {params})).catch(
+        ignoreNotFound,
+      ),
     onSuccess: () => updateLists(queryClient, challengeId, null),
   });
 }

@@ -1,20 +1,18 @@
-import {
-  type InfiniteData,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import type {ChallengeResponse, DrawingResponse} from '../../types/ApiSchema';
+import type {Page, PagedData} from '../../types/Paging';
 import {readData} from '../Apis/httpClient';
 import {
   type ChallengeFilter,
   STATUSES_BY_FILTER,
 } from '../Helpers/challengeHelper';
+import {listItems} from '../Helpers/pagingHelper';
 import {queryKeys} from '../Helpers/queryKeyHelper';
-import {type Page, type PagedQuery, usePagedQuery} from './usePagedQuery';
+import {type PagedQuery, usePagedQuery} from './usePagedQuery';
 import {useServices} from './useServices';
 import {useViewer} from './useViewer';
 
-export type ChallengePage = Page<ChallengeResponse>;
+type ChallengePage = Page<ChallengeResponse>;
 
 const CHALLENGE_LIST_KEYS = Object.keys(STATUSES_BY_FILTER).map(
   queryKeys.challenges.list,
@@ -57,13 +55,11 @@ export function useChallenge(
         }),
       ),
     initialData: () =>
-      CHALLENGE_LIST_KEYS.flatMap(
-        queryKey =>
-          queryClient.getQueryData<InfiniteData<ChallengePage>>(queryKey)
-            ?.pages ?? [],
-      )
-        .flatMap(page => page.items)
-        .find(challenge => challenge.id === challengeId),
+      CHALLENGE_LIST_KEYS.flatMap(queryKey =>
+        listItems(
+          queryClient.getQueryData<PagedData<ChallengeResponse>>(queryKey),
+        ),
+      ).find(challenge => challenge.id === challengeId),
     initialDataUpdatedAt: 0,
   });
 }

@@ -1,15 +1,17 @@
-import {type InfiniteData, useMutation} from '@tanstack/react-query';
+import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
-import type {CommentResponse} from '../../types/ApiSchema';
+import type {CommentRequest, CommentResponse} from '../../types/ApiSchema';
+import type {PagedData} from '../../types/Paging';
 import {readData} from '../Apis/httpClient';
-import {appendComment, excludeComment} from '../Helpers/commentHelper';
 import {ignoreNotFound} from '../Helpers/errorHelper';
+import {appendItem, removeItems} from '../Helpers/pagingHelper';
 import {queryKeys} from '../Helpers/queryKeyHelper';
 import {refreshQueries} from '../Services/queryRefreshService';
-import {type Page, type PagedQuery, usePagedQuery} from './usePagedQuery';
+import {useIdempotentRequest} from './useIdempotentRequest';
+import {type PagedQuery, usePagedQuery} from './usePagedQuery';
 import {useServices} from './useServices';
 
-type CommentPages = Page<CommentResponse>[];
+type CommentList = PagedData<CommentResponse> | undefined;
 
 interface Comments {
   query: PagedQuery<CommentResponse>;
@@ -35,26 +37,22 @@ export function useComments(drawingId: string): Comments {
     staleTime: 0,
   });
 
-  function updatePages(getPages: (pages: CommentPages) => CommentPages): void {
-    queryClient.setQueryData<InfiniteData<Page<CommentResponse>>>(
-      queryKey,
-      data => data && {...data, pages: getPages(data.pages)},
-    );
+  function updateList(getList: (list: CommentList) => CommentList): void {
+    queryClient.setQueryData<CommentList>(queryKey, getList);
     refreshQueries(queryClient, queryKey);
     refreshQueries(queryClient, queryKeys.drawing(drawingId));
   }
 
+  const createComment = useIdempotentRequest((body: CommentRequest) =>
+    readData(
+      api.POST('/drawings/{drawing_id}/comments', {params: {path}, body}),
+    ),
+  );
   const {mutateAsync: sendComment} = useMutation({
-    mutationFn: (body: string) =>
-      readData(
-        api.POST('/drawings/{drawing_id}/comments', {
-          params: {path},
-          body: {body},
-        }),
-      ),
+    mutationFn: (body: string) => createComment({body}),
     onSuccess(comment) {
       setSentComments(comments => [...comments, comment]);
-      updatePages(pages => appendComment(pages, comment));
+      updateList(list => appendItem(list, comment));
     },
   });
 
@@ -67,7 +65,7 @@ export function useComments(drawingId: string): Comments {
       ).catch(ignoreNotFound),
     onSuccess(_result, commentId) {
       setSentComments(comments => comments.filter(({id}) => id !== commentId));
-      updatePages(pages => excludeComment(pages, commentId));
+      updateList(list => removeItems(list, ({id}) => id === commentId));
       refreshQueries(queryClient, queryKeys.notices.all);
     },
     onError: dialogs.showError,

@@ -5,8 +5,8 @@ import {useOpenDrawingForm} from './useOpenDrawingForm';
 import {useServices} from './useServices';
 import {useRequireMember} from './useViewer';
 
-/** Opens the screen that a link or a pressed notification names, at launch too. */
-export function useDeepLinks(): void {
+/** Opens the screen that a link or a pressed notification names. */
+export function useDeepLinks(shouldOpenInitialUrl: boolean): void {
   const {linking, notifications} = useServices().adapters;
   const navigation = useNavigation();
   const openDrawingForm = useOpenDrawingForm();
@@ -32,13 +32,15 @@ export function useDeepLinks(): void {
     }
   });
 
+  useEffect(() => linking.subscribeToUrls(url => openUrl(url)), [linking]);
+  useEffect(
+    () => notifications.subscribeToPresses(url => openUrl(url)),
+    [notifications],
+  );
   useEffect(() => {
-    linking.getInitialUrl().then(url => openUrl(url));
-    return linking.subscribeToUrls(url => openUrl(url));
-  }, [linking]);
-
-  useEffect(() => {
-    notifications.getInitialUrl().then(url => openUrl(url));
-    return notifications.subscribeToPresses(url => openUrl(url));
-  }, [notifications]);
+    if (shouldOpenInitialUrl) {
+      linking.getInitialUrl().then(url => openUrl(url));
+      notifications.getInitialUrl().then(url => openUrl(url));
+    }
+  }, [linking, notifications, shouldOpenInitialUrl]);
 }

@@ -10,10 +10,10 @@ import {hasErrorCode, ignoreNotFound} from '../Helpers/errorHelper';
 import {
   findListedDrawing,
   getDrawingQueryOptions,
-  invalidateOwnDrawingQueries,
   removeCachedDrawing,
   updateCachedDrawing,
 } from '../Services/drawingCacheService';
+import {invalidateOwnDrawingQueries} from '../Services/queryRefreshService';
 import {useServices} from './useServices';
 
 export interface DrawingQuery {

@@ -1,13 +1,20 @@
 import type {DrawingResponse, FeedFilter} from '../../types/ApiSchema';
+import type {Page} from '../../types/Paging';
 import {readData} from '../Apis/httpClient';
 import {getMonth} from '../Helpers/dateHelper';
 import {hasErrorCode} from '../Helpers/errorHelper';
 import {queryKeys} from '../Helpers/queryKeyHelper';
 import {useLocalDate, useViewerZone} from './useLocalDate';
-import {type Page, type PagedQuery, usePagedQuery} from './usePagedQuery';
+import {
+  type PagedQuery,
+  type PagedQueryOptions,
+  usePagedQuery,
+} from './usePagedQuery';
 import {useServices} from './useServices';
 
-export function useFeed(filter: FeedFilter): PagedQuery<DrawingResponse> {
+export function useFeedOptions(
+  filter: FeedFilter,
+): PagedQueryOptions<DrawingResponse> {
   const {api} = useServices();
   const {timeZone} = useViewerZone();
   const localDate = useLocalDate();
@@ -28,8 +35,12 @@ export function useFeed(filter: FeedFilter): PagedQuery<DrawingResponse> {
     }
   }
 
-  return usePagedQuery({
+  return {
     queryKey: [...queryKeys.drawingLists.feed(filter), periods[filter]],
     fetchPage,
-  });
+  };
+}
+
+export function useFeed(filter: FeedFilter): PagedQuery<DrawingResponse> {
+  return usePagedQuery(useFeedOptions(filter));
 }

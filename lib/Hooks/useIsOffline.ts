@@ -1,29 +1,8 @@
-import {useQuery} from '@tanstack/react-query';
 import {useStore} from 'zustand';
-import {queryKeys} from '../Helpers/queryKeyHelper';
 import {selectIsOffline} from '../Services/connectivityService';
 import {useServices} from './useServices';
-
-const PROBE_INTERVAL_MS = 5000;
 
 /** True without a connection, and while the server does not answer. */
 export function useIsOffline(): boolean {
   return useStore(useServices().connectivity.store, selectIsOffline);
-}
-
-/** Polls an unreachable server, so that the app leaves the offline state by itself. */
-export function useReachabilityProbe(): void {
-  const {api, connectivity} = useServices();
-  const shouldProbe = useStore(
-    connectivity.store,
-    state => state.isConnected && !state.isServerReachable,
-  );
-  useQuery({
-    queryKey: queryKeys.health,
-    queryFn: async () => (await api.GET('/health')).response.status,
-    enabled: shouldProbe,
-    refetchInterval: PROBE_INTERVAL_MS,
-    refetchOnReconnect: false,
-    staleTime: PROBE_INTERVAL_MS,
-  });
 }

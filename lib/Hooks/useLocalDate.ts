@@ -1,5 +1,6 @@
 import {useSyncExternalStore} from 'react';
 import {getLocalDate, type ZoneSettings} from '../Helpers/localTimeHelper';
+import {createZoneSettings} from '../Helpers/timeZoneHelper';
 import {useServices} from './useServices';
 import {useViewer} from './useViewer';
 
@@ -7,10 +8,8 @@ import {useViewer} from './useViewer';
 export function useViewerZone(): ZoneSettings {
   const {clock} = useServices().adapters;
   return (
-    useViewer() ?? {
-      timeZone: clock.getDeviceTimeZone(),
-      utcOffsetMinutes: -clock.getCurrentTime().getTimezoneOffset(),
-    }
+    useViewer() ??
+    createZoneSettings(clock.getDeviceTimeZone(), clock.getCurrentTime())
   );
 }
 

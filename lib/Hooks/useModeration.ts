@@ -11,12 +11,13 @@ import {
   type SanctionTexts,
 } from '../Helpers/moderationHelper';
 import {queryKeys} from '../Helpers/queryKeyHelper';
+import {useAdminRefresh} from './useAdminRefresh';
 import {type PagedQuery, usePagedQuery} from './usePagedQuery';
 import {useServices} from './useServices';
 
 export type ActionListPath = '/admin/moderation-actions' | '/admin/suspensions';
 
-export interface ModerationCommand {
+interface ModerationCommand {
   isPending: boolean;
   execute(): void;
 }
@@ -55,11 +56,16 @@ function useModerationCommand(
   successMessage: string,
 ): ModerationCommand {
   const {dialogs, queryClient} = useServices();
+  const refreshAdminQueries = useAdminRefresh();
   const {isPending, mutate} = useMutation({
     mutationFn: sendRequest,
     onSuccess: () => dialogs.showToast(successMessage),
     onError: dialogs.showError,
-    onSettled: () => queryClient.invalidateQueries(),
+    onSettled() {
+      queryClient.invalidateQueries();
+      // The command stays pending until the admin's own lists show its result.
+      return refreshAdminQueries();
+    },
   });
   return {isPending, execute: () => mutate()};
 }

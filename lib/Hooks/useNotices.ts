@@ -7,18 +7,26 @@ import type {NoticeResponse, NoticeSummary} from '../../types/ApiSchema';
 import {readData} from '../Apis/httpClient';
 import {queryKeys} from '../Helpers/queryKeyHelper';
 import {refreshQueries} from '../Services/queryRefreshService';
-import {type PagedQuery, usePagedQuery} from './usePagedQuery';
+import {
+  type PagedQuery,
+  type PagedQueryOptions,
+  usePagedQuery,
+} from './usePagedQuery';
 import {useServices} from './useServices';
 import {useViewer} from './useViewer';
 
-export function useNotices(): PagedQuery<NoticeResponse> {
+export function useNoticesOptions(): PagedQueryOptions<NoticeResponse> {
   const {api} = useServices();
-  return usePagedQuery({
+  return {
     queryKey: queryKeys.notices.list,
     fetchPage: cursor =>
       readData(api.GET('/me/notices', {params: {query: {cursor}}})),
     staleTime: 0,
-  });
+  };
+}
+
+export function useNotices(): PagedQuery<NoticeResponse> {
+  return usePagedQuery(useNoticesOptions());
 }
 
 /** Returns undefined for a visitor, and until the summary has loaded. */

@@ -1,17 +1,16 @@
 import {
-  type InfiniteData,
   type QueryKey,
   useInfiniteQuery,
+  usePrefetchInfiniteQuery,
   useQueryClient,
 } from '@tanstack/react-query';
 import {useMemo} from 'react';
-import {trimPages} from '../Helpers/cacheTrimHelper';
+import type {Page, PagedData} from '../../types/Paging';
+import {listItems, trimPages} from '../Helpers/pagingHelper';
 import {useIsOffline} from './useIsOffline';
 
-export interface Page<Item> {
-  items: Item[];
-  nextCursor: string | null;
-}
+// A refetch requests every loaded page, one after another.
+const MAX_AUTO_REFETCH_PAGE_COUNT = 5;
 
 export interface PagedQuery<Item> {
   /** Undefined until the first page is available. */
@@ -19,34 +18,50 @@ export interface PagedQuery<Item> {
   error: Error | null;
   hasNextPage: boolean;
   hasNextPageFailed: boolean;
+  /** The list has too many pages to refetch on mount, focus or reconnect. */
+  isAutoRefetchDisabled: boolean;
   fetchNextPage(): void;
   /** Reloads the list from its first page. */
   refetch(): Promise<unknown>;
 }
 
-interface Options<Item> {
+export interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
   fetchPage(cursor: string | undefined): Promise<Page<Item>>;
   enabled?: boolean;
   staleTime?: number;
 }
 
-export function usePagedQuery<Item>({
-  queryKey,
+function buildInfiniteQueryOptions<Item>({
   fetchPage,
   ...queryOptions
-}: Options<Item>): PagedQuery<Item> {
+}: PagedQueryOptions<Item>) {
+  return {
+    ...queryOptions,
+    queryFn: ({pageParam}: {pageParam: string | null}) =>
+      fetchPage(pageParam ?? undefined),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page: Page<Item>) => page.nextCursor,
+  };
+}
+
+function canAutoRefetch(data: PagedData<unknown> | undefined): boolean {
+  return !data || data.pages.length <= MAX_AUTO_REFETCH_PAGE_COUNT;
+}
+
+export function usePagedQuery<Item>(
+  options: PagedQueryOptions<Item>,
+): PagedQuery<Item> {
   const queryClient = useQueryClient();
   const isOffline = useIsOffline();
   const query = useInfiniteQuery({
-    queryKey,
-    queryFn: ({pageParam}) => fetchPage(pageParam ?? undefined),
-    initialPageParam: null as string | null,
-    getNextPageParam: page => page.nextCursor,
-    ...queryOptions,
+    ...buildInfiniteQueryOptions(options),
+    refetchOnMount: ({state}) => canAutoRefetch(state.data),
+    refetchOnWindowFocus: ({state}) => canAutoRefetch(state.data),
+    refetchOnReconnect: ({state}) => canAutoRefetch(state.data) && 'always',
   });
   const items = useMemo(
-    () => query.data?.pages.flatMap(page => page.items),
+    () => query.data && listItems(query.data),
     [query.data],
   );
 
@@ -55,6 +70,7 @@ export function usePagedQuery<Item>({
     error: query.error,
     hasNextPage: query.hasNextPage,
     hasNextPageFailed: query.isFetchNextPageError && !query.isFetching,
+    isAutoRefetchDisabled: !canAutoRefetch(query.data),
     async fetchNextPage() {
       if (query.isRefetching) {
         // The next cursor comes from the pages that are being refetched.
@@ -64,12 +80,19 @@ export function usePagedQuery<Item>({
     },
     refetch() {
       if (!isOffline) {
-        queryClient.setQueryData<InfiniteData<Page<Item>>>(
-          queryKey,
+        queryClient.setQueryData<PagedData<Item>>(
+          options.queryKey,
           data => data && trimPages(data, 1),
         );
       }
       return query.refetch();
     },
   };
+}
+
+/** Fetches the first page of a list that is not in the cache. */
+export function usePrefetchPagedQuery<Item>(
+  options: PagedQueryOptions<Item>,
+): void {
+  usePrefetchInfiniteQuery(buildInfiniteQueryOptions(options));
 }

@@ -33,25 +33,24 @@ export function usePostDrawing({
   // A second press can arrive before the render that disables the button.
   const isSubmitted = useRef(false);
 
-  function showOutcome(outcome: UploadOutcome, draft: UploadDraft): void {
+  function showOutcome(outcome: UploadOutcome): void {
     if (!navigation.isFocused()) {
       return uploadQueue.announceOutcome(outcome);
     }
     navigation.navigate('Tabs', {screen: 'Today'}, {pop: true});
     if (outcome.status === 'posted') {
-      const {challengeIds} = draft;
-      navigation.navigate('Posted', {result: outcome.result, challengeIds});
+      navigation.navigate('Posted', outcome);
     }
   }
 
   const {data, isError, isPending, mutate} = useMutation({
     mutationFn: (draft: UploadDraft) => uploadQueue.addUpload(draft),
-    onSuccess({firstOutcome}, draft) {
+    onSuccess({firstOutcome}) {
       onStored();
       if (replacedUpload) {
         uploadQueue.discardUpload(replacedUpload).catch(dialogs.showError);
       }
-      firstOutcome.then(outcome => showOutcome(outcome, draft));
+      firstOutcome.then(showOutcome);
     },
     onError() {
       isSubmitted.current = false;

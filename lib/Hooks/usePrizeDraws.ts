@@ -12,6 +12,7 @@ import type {
   PrizeDrawRequest,
   PrizeDrawResponse,
 } from '../../types/ApiSchema';
+import type {QueryDefinition} from '../../types/Queries';
 import {readData} from '../Apis/httpClient';
 import {getMonth} from '../Helpers/dateHelper';
 import {queryKeys} from '../Helpers/queryKeyHelper';
@@ -19,13 +20,17 @@ import {useLocalDate} from './useLocalDate';
 import {type PagedQuery, usePagedQuery} from './usePagedQuery';
 import {useServices} from './useServices';
 
-/** Returns the prize of the member's current month and the latest winners. */
-export function usePrizeDrawOverview(): UseQueryResult<PrizeDrawOverview> {
+export function usePrizeDrawOverviewOptions(): QueryDefinition<PrizeDrawOverview> {
   const {api} = useServices();
-  return useQuery({
+  return {
     queryKey: queryKeys.prizeDraws.detail(getMonth(useLocalDate())),
     queryFn: () => readData(api.GET('/me/prize-draw')),
-  });
+  };
+}
+
+/** Returns the prize of the member's current month and the latest winners. */
+export function usePrizeDrawOverview(): UseQueryResult<PrizeDrawOverview> {
+  return useQuery(usePrizeDrawOverviewOptions());
 }
 
 export function useDrawMonths(): PagedQuery<PrizeDrawMonth> {

@@ -1,30 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
-import {
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useSyncExternalStore,
-} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import type {PrizeWin} from '../../types/ApiSchema';
 import {formatDate} from '../Helpers/dateHelper';
 import {APP_LINKS} from '../Helpers/deepLinkHelper';
+import {useAreTabsFocused} from './useAreTabsFocused';
 import {useMarkNoticeRead, useNoticeSummary} from './useNotices';
 import {useServices} from './useServices';
 
 // A win stays unread in the cache, and on the server too when marking it fails.
 const ANNOUNCED_NOTICE_KEY = 'announcedPrizeNoticeId';
-
-function useAreTabsFocused(): boolean {
-  const navigation = useNavigation();
-  const subscribe = useCallback(
-    (listener: () => void) => navigation.addListener('state', listener),
-    [navigation],
-  );
-  return useSyncExternalStore(
-    subscribe,
-    () => (navigation.getState()?.index ?? 0) === 0,
-  );
-}
 
 /** Celebrates an unread win once. It waits for the tabs, so that it never interrupts a form. */
 export function usePrizeWinAnnouncement(): void {

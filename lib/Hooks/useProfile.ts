@@ -28,7 +28,7 @@ export function useProfileSync(): void {
   });
 }
 
-/** Runs a request that returns the changed profile, then refreshes whatever shows it. */
+/** Runs a request that returns the changed profile, and stores it in the session. */
 export function useProfileMutation<Variables>(
   sendChange: (variables: Variables) => Promise<OwnProfile>,
 ): UseMutationResult<OwnProfile, Error, Variables> {
@@ -38,7 +38,6 @@ export function useProfileMutation<Variables>(
     async onSuccess(profile) {
       await queryClient.cancelQueries({queryKey: queryKeys.profile});
       await session.updateProfile(profile);
-      queryClient.invalidateQueries();
     },
   });
 }

@@ -5,7 +5,7 @@ import {useUpdateProfile} from './useProfile';
 import {useServices} from './useServices';
 import {useMember} from './useViewer';
 
-export interface ReminderControls {
+interface ReminderControls {
   isOn: boolean;
   isDenied: boolean;
   /** The reminder is off but possible, and the member has not decided on this device. */

@@ -1,7 +1,7 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import type {UploadImage} from '../../types/Uploads';
 import {readData} from '../Apis/httpClient';
-import {buildImageForm} from '../Apis/imageForm';
+import {buildImageRequest} from '../Apis/imageForm';
 import {useProfileMutation, useUpdateProfile} from './useProfile';
 import {useServices} from './useServices';
 
@@ -19,13 +19,8 @@ export function useSaveProfile(): UseMutationResult<void, Error, ProfileDraft> {
     readData(api.DELETE('/me/avatar')),
   );
   const avatarUpload = useProfileMutation(async (image: UploadImage) => {
-    const form = await buildImageForm(adapters.files, image);
-    return readData(
-      api.PUT('/me/avatar', {
-        body: {image: image.uri},
-        bodySerializer: () => form,
-      }),
-    );
+    const request = await buildImageRequest(adapters.files, image);
+    return readData(api.PUT('/me/avatar', request));
   });
 
   return useMutation({

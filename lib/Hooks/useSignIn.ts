@@ -1,7 +1,9 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
+import {useRef} from 'react';
 import {useStore} from 'zustand';
 import type {OwnProfile} from '../../types/ApiSchema';
 import {readData} from '../Apis/httpClient';
+import type {Tokens} from '../Services/sessionService';
 import {useProfileMutation} from './useProfile';
 import {useServices} from './useServices';
 
@@ -17,11 +19,14 @@ export function useVerifyCode(
   email: string,
 ): UseMutationResult<void, Error, string> {
   const {api, session} = useServices();
+  // A code works once, so a retry after a failed profile request reuses its tokens.
+  const tokens = useRef<Tokens>(null);
   return useMutation({
     async mutationFn(code) {
-      await session.signIn(
-        await readData(api.POST('/auth/verify', {body: {email, code}})),
+      tokens.current ??= await readData(
+        api.POST('/auth/verify', {body: {email, code}}),
       );
+      await session.signIn(tokens.current);
     },
   });
 }

@@ -1,13 +1,15 @@
-import {
-  type InfiniteData,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import type {DrawingResponse, ThemeResponse} from '../../types/ApiSchema';
+import type {PagedData} from '../../types/Paging';
 import {readData} from '../Apis/httpClient';
 import {hasErrorCode} from '../Helpers/errorHelper';
+import {listItems} from '../Helpers/pagingHelper';
 import {queryKeys} from '../Helpers/queryKeyHelper';
-import {type Page, type PagedQuery, usePagedQuery} from './usePagedQuery';
+import {
+  type PagedQuery,
+  type PagedQueryOptions,
+  usePagedQuery,
+} from './usePagedQuery';
 import {useServices} from './useServices';
 
 /** Returns the theme of `month`. Its data is null for a free-draw month. */
@@ -28,21 +30,26 @@ export function useTheme(month: string): UseQueryResult<ThemeResponse | null> {
       }
     },
     placeholderData: () =>
-      queryClient
-        .getQueryData<InfiniteData<Page<ThemeResponse>>>(queryKeys.themes.list)
-        ?.pages.flatMap(page => page.items)
-        .find(theme => theme.month === month),
+      listItems(
+        queryClient.getQueryData<PagedData<ThemeResponse>>(
+          queryKeys.themes.list,
+        ),
+      ).find(theme => theme.month === month),
   });
+}
+
+export function useThemesOptions(): PagedQueryOptions<ThemeResponse> {
+  const {api} = useServices();
+  return {
+    queryKey: queryKeys.themes.list,
+    fetchPage: cursor =>
+      readData(api.GET('/themes', {params: {query: {cursor}}})),
+  };
 }
 
 /** Returns the themes of the months that have begun, newest first. */
 export function useThemes(): PagedQuery<ThemeResponse> {
-  const {api} = useServices();
-  return usePagedQuery({
-    queryKey: queryKeys.themes.list,
-    fetchPage: cursor =>
-      readData(api.GET('/themes', {params: {query: {cursor}}})),
-  });
+  return usePagedQuery(useThemesOptions());
 }
 
 export function useThemeDrawings(month: string): PagedQuery<DrawingResponse> {

@@ -1,4 +1,8 @@
 import type {Adapters} from '../../types/Adapters';
+import {
+  type AccountDeletionService,
+  createAccountDeletionService,
+} from './accountDeletionService';
 import {type CoreServices, createCoreServices} from './coreServices';
 import {
   createDataExportService,
@@ -14,6 +18,7 @@ import {
 } from './uploadQueueService';
 
 export interface Services extends CoreServices {
+  accountDeletion: AccountDeletionService;
   dataExport: DataExportService;
   liveUpdates: LiveUpdateService;
   uploadQueue: UploadQueueService;
@@ -24,10 +29,12 @@ export async function createServices(
   apiUrl: string,
 ): Promise<Services> {
   const core = await createCoreServices(adapters, apiUrl);
+  const uploadQueue = await createUploadQueueService(core);
   return {
     ...core,
+    accountDeletion: createAccountDeletionService(core, uploadQueue),
     dataExport: createDataExportService(core),
     liveUpdates: createLiveUpdateService(core),
-    uploadQueue: await createUploadQueueService(core),
+    uploadQueue,
   };
 }

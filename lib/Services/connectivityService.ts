@@ -5,7 +5,7 @@ import {fetchWithTimeout, type SendRequest} from '../Apis/httpClient';
 // A proxy sends these statuses when the server behind it is down.
 const GATEWAY_ERROR_STATUSES = [502, 504];
 
-export interface ConnectivityState {
+interface ConnectivityState {
   /** The device has a network connection. */
   isConnected: boolean;
   /** The server answered the most recent request. */

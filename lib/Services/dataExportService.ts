@@ -4,7 +4,7 @@ import {getLocalDate} from '../Helpers/localTimeHelper';
 import type {CoreServices} from './coreServices';
 import type {MemberProfile} from './sessionService';
 
-export type DataExportState =
+type DataExportState =
   | {status: 'idle'}
   | {
       status: 'downloading';
@@ -20,10 +20,11 @@ export interface DataExportService {
   cancelExport(): void;
 }
 
-/** A download outlives the screen that started it, and stops on sign-out. */
+/** A download outlives the screen that started it, and sign-out stops it and deletes its file. */
 export function createDataExportService({
   adapters,
   apiUrl,
+  dialogs,
   session,
 }: CoreServices): DataExportService {
   const store = createStore<DataExportState>(() => ({status: 'idle'}));
@@ -98,6 +99,7 @@ export function createDataExportService({
   session.store.subscribe(state => {
     if (!state.session) {
       cancelExport();
+      adapters.files.deleteSharedFiles().catch(dialogs.showError);
     }
   });
   return {store, startExport, cancelExport};

@@ -17,12 +17,12 @@ export interface MenuAction {
   onPress(): void;
 }
 
-export type Dialog = {close(isConfirmed: boolean): void} & (
+type Dialog = {close(isConfirmed: boolean): void} & (
   | {type: 'confirmation'; confirmation: Confirmation}
   | {type: 'menu'; title: string; actions: MenuAction[]}
 );
 
-export interface Toast {
+interface Toast {
   message: string;
   isError: boolean;
 }
@@ -36,7 +36,10 @@ export interface DialogService {
   store: StoreApi<DialogState>;
   requestConfirmation(confirmation: Confirmation): Promise<boolean>;
   showMenu(title: string, actions: MenuAction[]): void;
+  /** Cancels the open dialog, if there is one. */
+  dismissDialog(): void;
   showToast(message: string): void;
+  showErrorToast(message: string): void;
   showError(error: unknown): void;
   hideToast(): void;
 }
@@ -44,13 +47,21 @@ export interface DialogService {
 export function createDialogService(): DialogService {
   const store = createStore<DialogState>(() => ({dialog: null, toast: null}));
 
-  function showDialog(dialog: Dialog): void {
+  function dismissDialog(): void {
     store.getState().dialog?.close(false);
+  }
+
+  function showDialog(dialog: Dialog): void {
+    dismissDialog();
     store.setState({dialog});
   }
 
   function hideDialog(): void {
     store.setState({dialog: null});
+  }
+
+  function showErrorToast(message: string): void {
+    store.setState({toast: {message, isError: true}});
   }
 
   return {
@@ -68,9 +79,10 @@ export function createDialogService(): DialogService {
       ),
     showMenu: (title, actions) =>
       showDialog({type: 'menu', title, actions, close: hideDialog}),
+    dismissDialog,
     showToast: message => store.setState({toast: {message, isError: false}}),
-    showError: error =>
-      store.setState({toast: {message: getErrorMessage(error), isError: true}}),
+    showErrorToast,
+    showError: error => showErrorToast(getErrorMessage(error)),
     hideToast: () => store.setState({toast: null}),
   };
 }

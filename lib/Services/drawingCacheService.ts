@@ -1,18 +1,16 @@
 // A drawing is cached once for its detail and once for each list that shows it.
 // These functions keep the copies equal.
-import type {
-  InfiniteData,
-  Query,
-  QueryClient,
-  QueryKey,
-} from '@tanstack/react-query';
+import type {Query, QueryClient, QueryKey} from '@tanstack/react-query';
 import type {DrawingResponse} from '../../types/ApiSchema';
+import type {PagedData} from '../../types/Paging';
+import type {QueryDefinition} from '../../types/Queries';
 import {readData} from '../Apis/httpClient';
 import {hasErrorCode} from '../Helpers/errorHelper';
+import {listItems, removeItems, replaceItem} from '../Helpers/pagingHelper';
 import {queryKeys} from '../Helpers/queryKeyHelper';
 import type {CoreServices} from './coreServices';
 
-type DrawingList = InfiniteData<{items: DrawingResponse[]}>;
+type DrawingList = PagedData<DrawingResponse> | undefined;
 
 function findQueries(queryClient: QueryClient, queryKey: QueryKey): Query[] {
   return queryClient.getQueryCache().findAll({queryKey});
@@ -22,28 +20,30 @@ function findInList(
   query: Query,
   drawingId: string,
 ): DrawingResponse | undefined {
-  return (query.state.data as DrawingList | undefined)?.pages
-    .flatMap(page => page.items)
-    .find(item => item.id === drawingId);
+  return listItems(query.state.data as DrawingList).find(
+    item => item.id === drawingId,
+  );
 }
 
-/** Replaces a drawing in every list. Other items keep their identity, so their cards do not render. */
-function replaceListedDrawing(
+/**
+ * Applies `changes` to a drawing in every list; null removes it. Other items
+ * keep their identity, so their cards do not render.
+ */
+function updateListedDrawing(
   queryClient: QueryClient,
   drawingId: string,
-  getReplacements: (drawing: DrawingResponse) => DrawingResponse[],
+  changes: Partial<DrawingResponse> | null,
 ): void {
   for (const query of findQueries(queryClient, queryKeys.drawingLists.all)) {
-    if (findInList(query, drawingId)) {
+    const drawing = findInList(query, drawingId);
+    if (drawing) {
       const list = query.state.data as DrawingList;
-      const pages = list.pages.map(page => ({
-        ...page,
-        items: page.items.flatMap(item =>
-          item.id === drawingId ? getReplacements(item) : item,
-        ),
-      }));
       // `setQueryData` would also mark a stale list as fresh.
-      query.setState({data: {...list, pages}});
+      query.setState({
+        data: changes
+          ? replaceItem(list, {...drawing, ...changes})
+          : removeItems(list, item => item.id === drawingId),
+      });
     }
   }
 }
@@ -79,9 +79,7 @@ export function updateCachedDrawing(
   changes: Partial<DrawingResponse>,
 ): void {
   applyCacheChange(queryClient, drawingId, () => {
-    replaceListedDrawing(queryClient, drawingId, drawing => [
-      {...drawing, ...changes},
-    ]);
+    updateListedDrawing(queryClient, drawingId, changes);
     queryClient.setQueryData<DrawingResponse>(
       queryKeys.drawing(drawingId),
       drawing => drawing && {...drawing, ...changes},
@@ -95,7 +93,7 @@ export function removeCachedDrawing(
   drawingId: string,
 ): void {
   applyCacheChange(queryClient, drawingId, () =>
-    replaceListedDrawing(queryClient, drawingId, () => []),
+    updateListedDrawing(queryClient, drawingId, null),
   );
   queryClient.removeQueries({
     queryKey: queryKeys.drawing(drawingId),
@@ -103,25 +101,11 @@ export function removeCachedDrawing(
   });
 }
 
-/** Refreshes everything that derives from the member's own drawings. */
-export function invalidateOwnDrawingQueries(queryClient: QueryClient): void {
-  const {challenges, drawingLists, galleries, notices, progress} = queryKeys;
-  for (const resource of [
-    challenges,
-    drawingLists,
-    galleries,
-    notices,
-    progress,
-  ]) {
-    queryClient.invalidateQueries({queryKey: resource.all});
-  }
-}
-
 /** Returns the options of a drawing's detail query, whose result also updates the lists. */
 export function getDrawingQueryOptions(
   {api, queryClient}: CoreServices,
   drawingId: string,
-): {queryKey: QueryKey; queryFn(): Promise<DrawingResponse>; staleTime: 0} {
+): QueryDefinition<DrawingResponse> {
   return {
     queryKey: queryKeys.drawing(drawingId),
     async queryFn() {
@@ -131,7 +115,7 @@ export function getDrawingQueryOptions(
             params: {path: {drawing_id: drawingId}},
           }),
         );
-        replaceListedDrawing(queryClient, drawingId, () => [drawing]);
+        updateListedDrawing(queryClient, drawingId, drawing);
         return drawing;
       } catch (error) {
         if (hasErrorCode(error, 'not_found')) {

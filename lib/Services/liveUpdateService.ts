@@ -3,6 +3,7 @@ import type {
   DrawingCreatedEvent,
   DrawingHiddenEvent,
   DrawingUpdatedEvent,
+  LikesChangedEvent,
   LiveMessage,
 } from '../../types/ApiSchema';
 import {openLiveSocket} from '../Apis/liveSocket';
@@ -11,11 +12,14 @@ import type {CoreServices} from './coreServices';
 import {
   findListedDrawing,
   getDrawingQueryOptions,
-  invalidateOwnDrawingQueries,
   removeCachedDrawing,
   updateCachedDrawing,
 } from './drawingCacheService';
-import {refreshQueries} from './queryRefreshService';
+import {
+  invalidateDerivedQueries,
+  invalidateOwnDrawingQueries,
+  refreshQueries,
+} from './queryRefreshService';
 
 // One feed page, so that a refreshed feed contains all of them.
 const MAX_CREATED_DRAWING_COUNT = 20;
@@ -61,7 +65,9 @@ export function createLiveUpdateService(core: CoreServices): LiveUpdateService {
   function handleDrawingUpdated(event: DrawingUpdatedEvent): void {
     const {drawingId} = event;
     if (isOwnDrawing(event)) {
-      invalidateOwnDrawingQueries(queryClient);
+      // A restored drawing counts again. The feed is not refetched, so that it does not move.
+      invalidateDerivedQueries(queryClient);
+      refreshQueries(queryClient, queryKeys.drawingLists.allChallenges);
     }
     if (findListedDrawing(queryClient, drawingId)) {
       queryClient.prefetchQuery(getDrawingQueryOptions(core, drawingId));
@@ -86,6 +92,14 @@ export function createLiveUpdateService(core: CoreServices): LiveUpdateService {
     }));
   }
 
+  function handleLikesChanged(event: LikesChangedEvent): void {
+    const {drawingId, likeCount} = event;
+    updateCachedDrawing(queryClient, drawingId, {likeCount});
+    if (isOwnDrawing(event)) {
+      refreshQueries(queryClient, queryKeys.galleries.all);
+    }
+  }
+
   function handleMessage(message: LiveMessage): void {
     switch (message.type) {
       case 'ready':
@@ -101,9 +115,7 @@ export function createLiveUpdateService(core: CoreServices): LiveUpdateService {
         handleDrawingHidden(message);
         break;
       case 'likes_changed':
-        updateCachedDrawing(queryClient, message.drawingId, {
-          likeCount: message.likeCount,
-        });
+        handleLikesChanged(message);
         break;
       case 'comments_changed':
         updateCachedDrawing(queryClient, message.drawingId, {

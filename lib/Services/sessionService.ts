@@ -6,7 +6,7 @@ import {hasErrorCode} from '../Helpers/errorHelper';
 
 export const SESSION_STORAGE_KEY = 'session.v1';
 
-interface Tokens {
+export interface Tokens {
   accessToken: string;
   refreshToken: string;
 }
@@ -16,7 +16,7 @@ interface Session extends Tokens {
   profile: OwnProfile;
 }
 
-export interface SessionState {
+interface SessionState {
   session: Session | null;
   /** The last session ended because the server refused its refresh token. */
   hasExpired: boolean;
@@ -42,6 +42,18 @@ export function selectMember({session}: SessionState): MemberProfile | null {
   return session?.profile.handle ? (session.profile as MemberProfile) : null;
 }
 
+/** Returns null unless `text` holds both tokens and a profile. */
+function parseSession(text: string | null): Session | null {
+  try {
+    const session: Session = JSON.parse(text ?? '');
+    return session.accessToken && session.refreshToken && session.profile.id
+      ? session
+      : null;
+  } catch {
+    return null;
+  }
+}
+
 function buildHeaders(tokens: Tokens | null): AuthorizationHeaders {
   return tokens ? {Authorization: `Bearer ${tokens.accessToken}`} : {};
 }
@@ -53,7 +65,7 @@ export async function createSessionService(
 ): Promise<SessionService> {
   const storedSession = await secureStorage.getItem(SESSION_STORAGE_KEY);
   const store = createStore<SessionState>(() => ({
-    session: storedSession ? JSON.parse(storedSession) : null,
+    session: parseSession(storedSession),
     hasExpired: false,
   }));
   let pendingRefresh: Promise<void> | null = null;

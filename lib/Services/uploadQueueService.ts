@@ -5,7 +5,11 @@ import type {
   UploadOutcome,
   UploadRecord,
 } from '../../types/Uploads';
-import {describeOutcome} from '../Helpers/uploadTextHelper';
+import {shouldCelebrate} from '../Helpers/uploadQueueHelper';
+import {
+  describePostedDrawing,
+  UPLOAD_STOPPED_MESSAGE,
+} from '../Helpers/uploadTextHelper';
 import {selectIsOffline} from './connectivityService';
 import type {CoreServices} from './coreServices';
 import {selectMember} from './sessionService';
@@ -20,7 +24,7 @@ import {
 } from './uploadStorageService';
 import {createUploadWorker} from './uploadWorkerService';
 
-export interface AddedUpload {
+interface AddedUpload {
   record: UploadRecord;
   /** Resolves after the first attempt, or as soon as the app is offline. */
   firstOutcome: Promise<UploadOutcome>;
@@ -33,6 +37,7 @@ export interface UploadQueueService {
   retryUploads(): void;
   discardUpload(upload: QueuedUpload): Promise<void>;
   discardMemberUploads(ownerId: string): Promise<void>;
+  /** Reports the outcome of an upload whose form has closed. */
   announceOutcome(outcome: UploadOutcome): void;
 }
 
@@ -46,10 +51,12 @@ export async function createUploadQueueService(
   const outcomeResolvers = new Map<string, (outcome: UploadOutcome) => void>();
 
   function announceOutcome(outcome: UploadOutcome): void {
-    const message = describeOutcome(outcome);
-    if (message) {
-      const isError = outcome.status !== 'posted';
-      dialogs.store.setState({toast: {message, isError}});
+    if (outcome.status === 'posted' && shouldCelebrate(outcome.result)) {
+      store.enqueueCelebration(outcome);
+    } else if (outcome.status === 'posted') {
+      dialogs.showToast(describePostedDrawing(outcome.result));
+    } else if (outcome.status === 'failed' || outcome.status === 'refused') {
+      dialogs.showErrorToast(UPLOAD_STOPPED_MESSAGE);
     }
   }
 
@@ -107,6 +114,7 @@ export async function createUploadQueueService(
   });
   session.store.subscribe((state, previous) => {
     if (selectMember(state)?.id !== selectMember(previous)?.id) {
+      store.setState({pendingCelebrations: []});
       worker.abortTransfer();
       worker.restartAttempts();
     }

@@ -1,12 +1,18 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import type {QueuedUpload, UploadRecord} from '../../types/Uploads';
+import type {
+  PostedUpload,
+  QueuedUpload,
+  UploadRecord,
+} from '../../types/Uploads';
 import {createQueuedUpload} from '../Helpers/uploadQueueHelper';
 
-export interface UploadQueueState {
+interface UploadQueueState {
   /** Every member's uploads, oldest first. */
   uploads: QueuedUpload[];
   /** The progress of the upload whose status is `uploading`, from 0 to 1. */
   sentFraction: number;
+  /** The signed-in member's background posts whose celebration has not opened yet. */
+  pendingCelebrations: PostedUpload[];
 }
 
 export interface UploadQueueStore extends StoreApi<UploadQueueState> {
@@ -14,6 +20,8 @@ export interface UploadQueueStore extends StoreApi<UploadQueueState> {
   appendUpload(record: UploadRecord): void;
   updateUpload(clientUploadId: string, changes: Partial<QueuedUpload>): void;
   removeUpload(clientUploadId: string): void;
+  enqueueCelebration(post: PostedUpload): void;
+  dequeueCelebration(): void;
 }
 
 /** The queue's state in memory. */
@@ -23,6 +31,7 @@ export function createUploadQueueStore(
   const store = createStore<UploadQueueState>(() => ({
     uploads: records.map(createQueuedUpload),
     sentFraction: 0,
+    pendingCelebrations: [],
   }));
   const getUploads = () => store.getState().uploads;
   const setUploads = (uploads: QueuedUpload[]) => store.setState({uploads});
@@ -40,5 +49,13 @@ export function createUploadQueueStore(
       ),
     removeUpload: id =>
       setUploads(getUploads().filter(upload => upload.clientUploadId !== id)),
+    enqueueCelebration: post =>
+      store.setState(({pendingCelebrations}) => ({
+        pendingCelebrations: [...pendingCelebrations, post],
+      })),
+    dequeueCelebration: () =>
+      store.setState(({pendingCelebrations}) => ({
+        pendingCelebrations: pendingCelebrations.slice(1),
+      })),
   };
 }

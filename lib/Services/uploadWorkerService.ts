@@ -6,13 +6,16 @@ import {
   MAX_ATTEMPT_COUNT,
 } from '../Helpers/uploadQueueHelper';
 import type {CoreServices} from './coreServices';
-import {invalidateOwnDrawingQueries} from './drawingCacheService';
+import {
+  invalidateDerivedQueries,
+  invalidateOwnDrawingQueries,
+} from './queryRefreshService';
 import {selectMember} from './sessionService';
 import type {UploadQueueStore} from './uploadQueueStore';
 import {deleteStoredUpload, saveRecord} from './uploadStorageService';
 import {transferUpload} from './uploadTransferService';
 
-export interface UploadWorker {
+interface UploadWorker {
   /** Sends the signed-in member's waiting uploads, one at a time, while connected. */
   sendWaitingUploads(): void;
   /** Gives every upload that is not refused a new series of attempts. */
@@ -67,7 +70,11 @@ export function createUploadWorker(
       const result = await transferUpload(core, upload, {signal, onProgress});
       await deleteStoredUpload(adapters, upload).catch(ignoreStorageError);
       invalidateOwnDrawingQueries(queryClient);
-      onOutcome(id, {status: 'posted', result});
+      onOutcome(id, {
+        status: 'posted',
+        result,
+        challengeIds: upload.challengeIds,
+      });
       // The upload stays listed until Today has the drawing, so its day never looks open.
       await queryClient.refetchQueries(
         {queryKey: queryKeys.progress.today},
@@ -94,6 +101,9 @@ export function createUploadWorker(
         ignoreStorageError,
       );
       store.updateUpload(id, {status: 'refused', refusalReason});
+      // The form offered something that no longer holds, so its cached options are stale.
+      invalidateDerivedQueries(queryClient);
+      queryClient.invalidateQueries({queryKey: queryKeys.profile});
       return onOutcome(id, {status: 'refused'});
     }
     const failedAttemptCount = upload.failedAttemptCount + 1;

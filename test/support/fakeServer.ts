@@ -1,6 +1,6 @@
 export const API_URL = 'http://api.test';
 
-export function createJsonResponse(body, status = 200, headers = {}) {
+function createJsonResponse(body, status = 200, headers = {}) {
   return new Response(JSON.stringify(body), {status, headers});
 }
 

@@ -16,6 +16,7 @@ export function installFakeUploadServer() {
       imageKey: 'image.jpg',
       localDate,
       earnedAchievements: [],
+      completedChallenges: [],
       skippedChallengeIds: [],
     };
     drawings.set(clientUploadId, body);

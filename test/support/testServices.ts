@@ -16,6 +16,11 @@ export const MEMBER_PROFILE = {
   isSuspended: false,
 };
 
+export function storeSession({secureStorage}, profile) {
+  const session = {accessToken: 'access-1', refreshToken: 'refresh-1', profile};
+  return secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
+}
+
 /** Starts the real services on fake adapters and a fake server. `profile: null` stores no session. */
 export async function createTestServices({
   profile = MEMBER_PROFILE,
@@ -24,15 +29,7 @@ export async function createTestServices({
 } = {}) {
   const server = installFakeServer(handlers);
   if (profile) {
-    const session = {
-      accessToken: 'access-1',
-      refreshToken: 'refresh-1',
-      profile,
-    };
-    await adapters.secureStorage.setItem(
-      SESSION_STORAGE_KEY,
-      JSON.stringify(session),
-    );
+    await storeSession(adapters, profile);
   }
   return {...(await createServices(adapters, API_URL)), adapters, server};
 }

@@ -24,7 +24,3 @@ export async function queueDraft({uploadQueue}, overrides) {
 export function getUploads({uploadQueue}) {
   return uploadQueue.store.getState().uploads;
 }
-
-export function createPendingPromise() {
-  return new Promise(() => {});
-}

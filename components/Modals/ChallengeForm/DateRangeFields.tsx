@@ -19,7 +19,11 @@ interface Props {
 
 export default function DateRangeFields({control}: Props) {
   const localDate = useLocalDate();
-  const {field: start} = useController({control, name: 'startDate'});
+  const {field: start} = useController({
+    control,
+    name: 'startDate',
+    rules: {deps: 'endDate'},
+  });
   const {field: end, fieldState} = useController({
     control,
     name: 'endDate',
@@ -41,6 +45,7 @@ export default function DateRangeFields({control}: Props) {
           icon={faCalendarDay}
           value={start.value}
           onChange={moveStartDate}
+          onClear={() => start.onChange(null)}
         />
         <DateRow
           label="End date"

@@ -8,7 +8,7 @@ import {useState} from 'react';
 import {formatTimeZoneCity} from '../../../lib/Helpers/timeZoneHelper';
 import {useReminder} from '../../../lib/Hooks/useReminder';
 import {useServices} from '../../../lib/Hooks/useServices';
-import {useTimeZoneChange} from '../../../lib/Hooks/useTimeZones';
+import {useTimeZoneChange} from '../../../lib/Hooks/useTimeZoneChange';
 import {useMember} from '../../../lib/Hooks/useViewer';
 import Callout from '../../Controls/Callout';
 import ListGroup from '../../Controls/ListGroup';

@@ -1,6 +1,6 @@
 import {faPlane} from '@fortawesome/free-solid-svg-icons/faPlane';
 import {formatTimeZoneCity} from '../../../lib/Helpers/timeZoneHelper';
-import {useTimeZoneChange} from '../../../lib/Hooks/useTimeZones';
+import {useTimeZoneChange} from '../../../lib/Hooks/useTimeZoneChange';
 import {useMember} from '../../../lib/Hooks/useViewer';
 import OfferCard from './OfferCard';
 

@@ -3,6 +3,7 @@ import DeleteAccountModal from '../../../components/Modals/DeleteAccountModal';
 import {useViewer} from '../../../lib/Hooks/useViewer';
 import {renderScreen} from '../../support/renderScreen';
 import {createTestServices} from '../../support/testServices';
+import {createPendingPromise} from '../../support/waiting';
 
 /** Unmounts the modal on sign-out, as the navigator does. */
 function MemberOnlyModal() {
@@ -53,7 +54,7 @@ test('a failed deletion keeps the member signed in', async () => {
 
 test('deletion waits for a running export', async () => {
   const {adapters} = await renderModal();
-  adapters.files.downloadFile.mockReturnValue(new Promise(() => undefined));
+  adapters.files.downloadFile.mockReturnValue(createPendingPromise());
 
   await userEvent.press(screen.getByText('Download my data'));
 

@@ -2,29 +2,27 @@ import {act, renderHook} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {useLiveUpdates} from '../../../lib/Hooks/useLiveUpdates';
 import {installFakeWebSocket} from '../../support/fakeWebSocket';
+import {mockAppState} from '../../support/platform';
 import {createWrapper} from '../../support/renderScreen';
 import {createTestServices} from '../../support/testServices';
 
 async function renderLiveUpdates() {
-  AppState.addEventListener.mockClear();
+  const emitAppState = mockAppState();
   const sockets = installFakeWebSocket();
   const services = await createTestServices();
   renderHook(useLiveUpdates, {wrapper: createWrapper(services)});
   const getOpenSockets = () => sockets.filter(socket => !socket.isClosed);
-  return {...services, getOpenSockets};
-}
 
-function setAppState(state) {
-  AppState.currentState = state;
-  act(() =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener(state),
-    ),
-  );
+  function setAppState(state) {
+    AppState.currentState = state;
+    act(() => emitAppState(state));
+  }
+
+  return {...services, getOpenSockets, setAppState};
 }
 
 test('has a socket only outside the background', async () => {
-  const {getOpenSockets} = await renderLiveUpdates();
+  const {getOpenSockets, setAppState} = await renderLiveUpdates();
 
   setAppState('background');
   expect(getOpenSockets()).toHaveLength(0);

@@ -9,6 +9,7 @@ import {usePrizeWinAnnouncement} from '../../../lib/Hooks/usePrizeWinAnnouncemen
 import {ServicesContext} from '../../../lib/Hooks/useServices';
 import {createFakeAdapters} from '../../support/fakeAdapters';
 import {createTestServices} from '../../support/testServices';
+import {waitForQueries} from '../../support/waiting';
 
 const MARK_READ_ROUTE = 'POST /me/notices/notice-1/read';
 const Stack = createNativeStackNavigator();
@@ -54,9 +55,7 @@ async function launchApp({
       </QueryClientProvider>
     </ServicesContext>,
   );
-  await waitFor(() => expect(services.queryClient.isFetching()).toBe(0));
-  // Query results reach components in a zero-delay timer.
-  await act(() => new Promise(resolve => setTimeout(resolve)));
+  await waitForQueries(services);
   return {...services, navigation};
 }
 

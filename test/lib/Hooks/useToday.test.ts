@@ -7,7 +7,7 @@ import {buildToday} from '../../support/todayResponses';
 const ROUTE = 'GET /me/today';
 
 /** Mounts the hook twice, as two screens do, and waits for Wednesday's response. */
-async function renderPostedWednesday() {
+async function renderTodayHook() {
   const services = await createTestServices({
     handlers: {[ROUTE]: () => buildToday({postDates: ['2027-01-13']})},
   });
@@ -19,7 +19,7 @@ async function renderPostedWednesday() {
 }
 
 test('opens the next day at midnight while the server is unreachable', async () => {
-  const {adapters, server, result} = await renderPostedWednesday();
+  const {adapters, server, result} = await renderTodayHook();
   delete server.handlers[ROUTE];
 
   await act(async () => adapters.clock.setCurrentTime('2027-01-14T00:00Z'));
@@ -31,7 +31,7 @@ test('opens the next day at midnight while the server is unreachable', async () 
 });
 
 test('requests the new day once at midnight', async () => {
-  const {adapters, server, result} = await renderPostedWednesday();
+  const {adapters, server, result} = await renderTodayHook();
   server.handlers[ROUTE] = () =>
     buildToday({localDate: '2027-01-14', bestStreak: 9});
 

@@ -61,3 +61,12 @@ test('a download that finishes after sign-out is never shared', async () => {
 
   expect(adapters.sharing.shareFile).not.toHaveBeenCalled();
 });
+
+test('sign-out deletes the downloaded archive', async () => {
+  const {adapters, dataExport, session} = await createExportServices(200);
+  await dataExport.startExport(MEMBER_PROFILE);
+
+  await session.signOut();
+
+  expect(adapters.files.deleteSharedFiles).toHaveBeenCalledTimes(1);
+});

@@ -7,6 +7,7 @@ import {createTestServices, MEMBER_PROFILE} from '../../support/testServices';
 
 const LIST_KEY = queryKeys.drawingLists.feed('all');
 const SUBJECT = {drawingId: 'drawing-1', artistId: ARTIST.id};
+const OWN_SUBJECT = {...SUBJECT, artistId: MEMBER_PROFILE.id};
 
 let services;
 let socket;
@@ -53,11 +54,7 @@ test("another member's hidden drawing leaves the lists", () => {
 });
 
 test("the member's own hidden drawing stays until the lists are refetched", () => {
-  socket.emitMessage({
-    type: 'drawing_hidden',
-    ...SUBJECT,
-    artistId: MEMBER_PROFILE.id,
-  });
+  socket.emitMessage({type: 'drawing_hidden', ...OWN_SUBJECT});
 
   expect(getCachedItems(services, LIST_KEY)).toHaveLength(1);
   expect(isInvalidated(LIST_KEY)).toBe(true);
@@ -71,4 +68,21 @@ test('a new connection refetches comments, but not the lists', async () => {
 
   await waitFor(() => expect(isInvalidated(commentsKey)).toBe(true));
   expect(isInvalidated(LIST_KEY)).toBe(false);
+});
+
+test("the member's own edit does not refetch the feed", () => {
+  socket.emitMessage({type: 'drawing_updated', ...OWN_SUBJECT});
+
+  expect(isInvalidated(LIST_KEY)).toBe(false);
+});
+
+test.each([
+  ['drawing_updated', queryKeys.progress.today],
+  ['likes_changed', queryKeys.galleries.detail(MEMBER_PROFILE.handle)],
+])("%s for the member's own drawing refreshes %j", async (type, queryKey) => {
+  services.queryClient.setQueryData(queryKey, {});
+
+  socket.emitMessage({type, ...OWN_SUBJECT});
+
+  await waitFor(() => expect(isInvalidated(queryKey)).toBe(true));
 });

@@ -1,5 +1,9 @@
 import {NetworkError} from '../../../lib/Helpers/errorHelper';
-import {selectMember} from '../../../lib/Services/sessionService';
+import {
+  selectMember,
+  SESSION_STORAGE_KEY,
+} from '../../../lib/Services/sessionService';
+import {createFakeAdapters} from '../../support/fakeAdapters';
 import {createErrorResponse} from '../../support/fakeServer';
 import {createTestServices, MEMBER_PROFILE} from '../../support/testServices';
 
@@ -112,3 +116,15 @@ test('an account without a handle is not a member', async () => {
 
   expect(selectMember(session.store.getState())).toBeNull();
 });
+
+test.each(['{"accessTo', 'null', '{}', JSON.stringify(NEW_TOKENS)])(
+  'the corrupt stored session %s starts as a visitor',
+  async text => {
+    const adapters = createFakeAdapters();
+    await adapters.secureStorage.setItem(SESSION_STORAGE_KEY, text);
+
+    const {session} = await createTestServices({adapters, profile: null});
+
+    expect(session.store.getState().session).toBeNull();
+  },
+);

@@ -1,16 +1,14 @@
 import {focusManager} from '@tanstack/react-query';
 import {IDLE_TIMEOUT_MS} from '../../../lib/Apis/uploadRequest';
+import {queryKeys} from '../../../lib/Helpers/queryKeyHelper';
 import {createErrorResponse} from '../../support/fakeServer';
 import {
   buildRefusal,
   installFakeUploadServer,
 } from '../../support/fakeUploadServer';
 import {createTestServices, MEMBER_PROFILE} from '../../support/testServices';
-import {
-  createPendingPromise,
-  getUploads,
-  queueDraft,
-} from '../../support/uploadQueue';
+import {getUploads, queueDraft} from '../../support/uploadQueue';
+import {createPendingPromise} from '../../support/waiting';
 
 const HOUR_MS = 3_600_000;
 const OTHER_PROFILE = {
@@ -179,6 +177,18 @@ describe('a refused upload', () => {
     await queueDraft(services);
     await setConnected(true);
     expect(services.dialogs.store.getState().toast.isError).toBe(true);
+  });
+
+  test.each([
+    [buildRefusal(409, 'already_posted_today'), queryKeys.progress.today],
+    [buildRefusal(403, 'account_suspended'), queryKeys.profile],
+  ])('with %j refreshes %j', async (response, queryKey) => {
+    server.respond.mockReturnValue(response);
+    services.queryClient.setQueryData(queryKey, {});
+    await queueDraft(services);
+    expect(services.queryClient.getQueryState(queryKey).isInvalidated).toBe(
+      true,
+    );
   });
 
   test('does not block a later one', async () => {

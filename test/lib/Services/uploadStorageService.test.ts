@@ -2,11 +2,8 @@ import storedQueueV1 from '../../fixtures/uploadQueue.v1.json';
 import {createFakeAdapters} from '../../support/fakeAdapters';
 import {installFakeUploadServer} from '../../support/fakeUploadServer';
 import {createTestServices, MEMBER_PROFILE} from '../../support/testServices';
-import {
-  buildDraft,
-  createPendingPromise,
-  getUploads,
-} from '../../support/uploadQueue';
+import {buildDraft, getUploads} from '../../support/uploadQueue';
+import {createPendingPromise} from '../../support/waiting';
 
 const [REFUSED_KEY] = Object.keys(storedQueueV1.storage);
 const [WAITING_FILE_NAME, REFUSED_FILE_NAME] = storedQueueV1.fileNames;

@@ -39,6 +39,7 @@ test('a template fills in the whole challenge', async () => {
     target: 31,
     startDate: '2027-01-13',
     endDate: '2027-02-12',
+    clientRequestId: expect.any(String),
   });
 });
 
@@ -64,13 +65,16 @@ test('a later start date moves the end date along', async () => {
   });
 });
 
-test('the end date can be cleared', async () => {
+test.each([
+  ['Clear start date', 'startDate'],
+  ['Clear end date', 'endDate'],
+])('"%s" sends a null %s', async (buttonName, fieldName) => {
   const submitForm = await renderForm();
   await pressControl('radio', '31-day ink');
 
-  await pressControl('button', 'Clear end date');
+  await pressControl('button', buttonName);
 
-  expect(await submitForm()).toMatchObject({endDate: null});
+  expect(await submitForm()).toMatchObject({[fieldName]: null});
 });
 
 test.each([

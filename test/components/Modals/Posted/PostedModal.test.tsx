@@ -1,28 +1,19 @@
 import {screen} from '@testing-library/react-native';
 import PostedModal from '../../../../components/Modals/Posted/PostedModal';
+import {buildChallenge} from '../../../support/challengeResponses';
+import {buildDrawing} from '../../../support/drawingResponses';
 import {renderScreen} from '../../../support/renderScreen';
 import {createTestServices} from '../../../support/testServices';
 import {buildToday} from '../../../support/todayResponses';
 
-const CHALLENGE = {
-  id: 'hands',
-  name: 'Hands',
-  type: 'count',
-  progress: 4,
-  target: 10,
-};
-const CHALLENGE_ONLY_RESULT = {
-  id: 'drawing-1',
-  thumbnailKey: 'thumbnail-1',
-  width: 960,
-  height: 1200,
-  localDate: '2027-01-13',
+const CHALLENGE = buildChallenge({id: 'hands', progress: 4, target: 10});
+const CHALLENGE_ONLY_RESULT = buildDrawing({
   themeMonth: null,
   currentStreak: 2,
   earnedAchievements: [],
   completedChallenges: [],
   skippedChallengeIds: [],
-};
+});
 
 async function renderModal(overrides = {}) {
   const services = await createTestServices({

@@ -7,6 +7,7 @@ import {
   MEMBER_PROFILE,
 } from '../../../support/testServices';
 import {buildToday} from '../../../support/todayResponses';
+import {waitForQueries} from '../../../support/waiting';
 
 const FIRST_POST = {monthPostCount: 1, bestStreak: 1};
 
@@ -27,8 +28,7 @@ async function renderOffer(
   services.adapters.notifications.setPermission(permission);
   services.adapters.clock.setDeviceTimeZone(deviceZone);
   renderScreen(element, services);
-  await waitFor(() => expect(services.queryClient.isFetching()).toBe(0));
-  await act(() => new Promise(resolve => setTimeout(resolve)));
+  await waitForQueries(services);
   return services.adapters;
 }
 

@@ -1,8 +1,9 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import TodayScreen from '../../../../components/Screens/Today/TodayScreen';
 import {renderScreen} from '../../../support/renderScreen';
 import {createTestServices} from '../../../support/testServices';
 import {buildToday} from '../../../support/todayResponses';
+import {waitForQueries} from '../../../support/waiting';
 
 async function renderToday(overrides = {}) {
   const services = await createTestServices({
@@ -10,8 +11,7 @@ async function renderToday(overrides = {}) {
   });
   const rendered = renderScreen(<TodayScreen />, services);
   await screen.findByText('day streak');
-  // The offer cards mount with the data, and their queries notify on a zero timeout.
-  await act(() => new Promise(resolve => setTimeout(resolve)));
+  await waitForQueries(services);
   return rendered;
 }
 

@@ -1,5 +1,5 @@
 import {act, renderHook, waitFor} from '@testing-library/react-native';
-import {useUploadQueueSync} from '../../../lib/Hooks/useUploadQueueSync';
+import {useExpiryWarningSync} from '../../../lib/Hooks/useExpiryWarningSync';
 import {installFakeUploadServer} from '../../support/fakeUploadServer';
 import {createWrapper} from '../../support/renderScreen';
 import {createTestServices} from '../../support/testServices';
@@ -22,7 +22,7 @@ beforeEach(async () => {
   services = await createTestServices();
   services.adapters.network.setConnected(false);
   await services.uploadQueue.addUpload(buildDraft({localDate: '2027-01-12'}));
-  renderHook(useUploadQueueSync, {wrapper: createWrapper(services)});
+  renderHook(useExpiryWarningSync, {wrapper: createWrapper(services)});
   await waitForTriggerTimes(['2027-01-13T21:00:00.000Z']);
 });
 

@@ -1,6 +1,0 @@
-import type {PostedDrawingResponse} from './ApiSchema';
-
-export type PostedParams = {
-  result: PostedDrawingResponse;
-  challengeIds: string[];
-};
