@@ -12,7 +12,7 @@ import EditProfileModal from '../Modals/EditProfile/EditProfileModal';
 import ImageViewerModal from '../Modals/ImageViewerModal';
 import PostedModal from '../Modals/Posted/PostedModal';
 import PrizeWonModal from '../Modals/PrizeWonModal';
-import ReportModal from '../Modals/ReportModal';
+import ReportModal from '../Modals/Report/ReportModal';
 import SignInModal from '../Modals/SignIn/SignInModal';
 import ThemeFormModal from '../Modals/ThemeForm/ThemeFormModal';
 import TimeZoneModal from '../Modals/TimeZoneModal';

@@ -10,11 +10,11 @@ import {
 } from 'react-native-zoom-toolkit';
 import {useDrawing} from '../../lib/Hooks/useDrawing';
 import type {RootScreenProps} from '../../types/Navigation';
+import DrawingFallback from '../Controls/DrawingFallback';
 import FullArtwork from '../Controls/FullArtwork';
 import IconButton from '../Controls/IconButton';
 import Screen from '../Controls/Screen';
 import ScreenHeader from '../Controls/ScreenHeader';
-import DrawingFallback from '../Screens/Drawing/DrawingFallback';
 
 const MAX_SCALE = 4;
 

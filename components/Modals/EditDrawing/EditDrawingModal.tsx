@@ -1,6 +1,6 @@
 import {useDrawing} from '../../../lib/Hooks/useDrawing';
 import type {RootScreenProps} from '../../../types/Navigation';
-import DrawingFallback from '../../Screens/Drawing/DrawingFallback';
+import DrawingFallback from '../../Controls/DrawingFallback';
 import EditDrawingForm from './EditDrawingForm';
 
 export default function EditDrawingModal({

@@ -4,12 +4,9 @@ import {TEXT_LIMITS} from '../../../lib/Helpers/textHelper';
 import {useThemeForm} from '../../../lib/Hooks/useThemeForm';
 import type {RootScreenProps} from '../../../types/Navigation';
 import Button from '../../Controls/Button';
+import FormScreen from '../../Controls/FormScreen';
 import FormTextField from '../../Controls/FormTextField';
-import InlineError from '../../Controls/InlineError';
 import PhotoAccessDenied from '../../Controls/PhotoAccessDenied';
-import Screen from '../../Controls/Screen';
-import ScreenHeader from '../../Controls/ScreenHeader';
-import ScreenScrollView from '../../Controls/ScreenScrollView';
 import ThemeBanner from '../../Controls/ThemeBanner';
 import CoverButton from './CoverButton';
 import MonthField from './MonthField';
@@ -27,67 +24,63 @@ export default function ThemeFormModal({route}: RootScreenProps<'ThemeForm'>) {
     return <PhotoAccessDenied title={screenTitle} selection={coverSelection} />;
   }
   return (
-    <Screen
-      header={<ScreenHeader title={screenTitle} isModal />}
-      footer={
-        <>
-          <InlineError message={form.errorMessage} />
-          <Button
-            label="Save theme"
-            isLoading={form.isSaving}
-            onPress={form.submitForm}
-          />
-        </>
+    <FormScreen
+      title={screenTitle}
+      errorMessage={form.errorMessage}
+      submitButton={
+        <Button
+          label="Save theme"
+          isLoading={form.isSaving}
+          onPress={form.submitForm}
+        />
       }>
-      <ScreenScrollView>
-        <ThemeBanner
-          month={month}
-          theme={{
-            title: title.trim() || 'Your title',
-            prompt:
-              prompt.trim() || 'This is how the theme will look in the feed.',
-            coverUrl: savedCoverUrl,
-          }}
-          localCoverUri={coverSelection.image?.uri}
-        />
-        <CoverButton
-          selection={coverSelection}
-          hasCover={Boolean(coverSelection.image ?? savedCoverUrl)}
-          onRemove={form.removeCover}
-        />
-        <MonthField control={control} validateMonth={form.validateMonth} />
-        <FormTextField
-          control={control}
-          name="title"
-          label="Title"
-          characterLimit={TEXT_LIMITS.themeTitle}
-          requiredMessage="Give the theme a title"
-        />
-        <FormTextField
-          control={control}
-          name="prompt"
-          label="Prompt"
-          characterLimit={TEXT_LIMITS.themePrompt}
-          requiredMessage="Add a line about what to draw"
-          multiline
-        />
-        <FormTextField
-          control={control}
-          name="prizeDescription"
-          label="Prize (optional)"
-          characterLimit={TEXT_LIMITS.prizeDescription}
-          multiline
-        />
-        <FormTextField
-          control={control}
-          name="dailyIdeas"
-          label="Daily ideas (optional)"
-          hint="One a line, starting with the 1st. You can paste a numbered list."
-          multiline
-          style={styles.ideas}
-        />
-      </ScreenScrollView>
-    </Screen>
+      <ThemeBanner
+        month={month}
+        theme={{
+          title: title.trim() || 'Your title',
+          prompt:
+            prompt.trim() || 'This is how the theme will look in the feed.',
+          coverUrl: savedCoverUrl,
+        }}
+        localCoverUri={coverSelection.image?.uri}
+      />
+      <CoverButton
+        selection={coverSelection}
+        hasCover={Boolean(coverSelection.image ?? savedCoverUrl)}
+        onRemove={form.removeCover}
+      />
+      <MonthField control={control} validateMonth={form.validateMonth} />
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        characterLimit={TEXT_LIMITS.themeTitle}
+        requiredMessage="Give the theme a title"
+      />
+      <FormTextField
+        control={control}
+        name="prompt"
+        label="Prompt"
+        characterLimit={TEXT_LIMITS.themePrompt}
+        requiredMessage="Add a line about what to draw"
+        multiline
+      />
+      <FormTextField
+        control={control}
+        name="prizeDescription"
+        label="Prize (optional)"
+        characterLimit={TEXT_LIMITS.prizeDescription}
+        multiline
+      />
+      <FormTextField
+        control={control}
+        name="dailyIdeas"
+        label="Daily ideas (optional)"
+        hint="One a line, starting with the 1st. You can paste a numbered list."
+        multiline
+        style={styles.ideas}
+      />
+    </FormScreen>
   );
 }
 

@@ -1,7 +1,7 @@
 import {useDrawing} from '../../../lib/Hooks/useDrawing';
 import type {RootScreenProps} from '../../../types/Navigation';
+import DrawingFallback from '../../Controls/DrawingFallback';
 import DrawingDetail from './DrawingDetail';
-import DrawingFallback from './DrawingFallback';
 
 export default function DrawingScreen({route}: RootScreenProps<'Drawing'>) {
   const query = useDrawing(route.params.drawingId);

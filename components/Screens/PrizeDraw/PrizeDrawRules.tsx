@@ -3,9 +3,8 @@ import {faGift} from '@fortawesome/free-solid-svg-icons/faGift';
 import {faShuffle} from '@fortawesome/free-solid-svg-icons/faShuffle';
 import {useOpenServerPage} from '../../../lib/Hooks/useOpenServerPage';
 import Button from '../../Controls/Button';
-import IconCircle from '../../Controls/IconCircle';
+import FeatureRow from '../../Controls/FeatureRow';
 import ListGroup from '../../Controls/ListGroup';
-import ListRow from '../../Controls/ListRow';
 
 const RULES = [
   {
@@ -31,12 +30,8 @@ export default function PrizeDrawRules() {
   const openServerPage = useOpenServerPage();
   return (
     <ListGroup title="How it works">
-      {RULES.map(({icon, ...texts}) => (
-        <ListRow
-          key={texts.label}
-          leading={<IconCircle icon={icon} size={36} />}
-          {...texts}
-        />
+      {RULES.map(rule => (
+        <FeatureRow key={rule.label} {...rule} />
       ))}
       <Button
         label="Read the full rules"

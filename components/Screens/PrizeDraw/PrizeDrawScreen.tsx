@@ -1,21 +1,15 @@
 import {formatDate} from '../../../lib/Helpers/dateHelper';
 import {usePrizeDrawOverview} from '../../../lib/Hooks/usePrizeDraws';
-import ErrorState from '../../Controls/ErrorState';
 import PrizeDrawBanner from '../../Controls/PrizeDrawBanner';
+import QueryFallback from '../../Controls/QueryFallback';
 import Screen from '../../Controls/Screen';
 import ScreenHeader from '../../Controls/ScreenHeader';
 import ScreenScrollView from '../../Controls/ScreenScrollView';
-import SkeletonStack from '../../Controls/SkeletonStack';
 import LatestWinners from './LatestWinners';
 import PrizeDrawRules from './PrizeDrawRules';
 
 export default function PrizeDrawScreen() {
   const {data: overview, error, refetch} = usePrizeDrawOverview();
-  const unloadedState = error ? (
-    <ErrorState error={error} onRetry={refetch} />
-  ) : (
-    <SkeletonStack heights={[120, 260, 120]} />
-  );
   return (
     <Screen header={<ScreenHeader title="Prize draw" />}>
       <ScreenScrollView onRefresh={refetch}>
@@ -30,7 +24,11 @@ export default function PrizeDrawScreen() {
             <LatestWinners result={overview.latestResult} />
           </>
         ) : (
-          unloadedState
+          <QueryFallback
+            error={error}
+            onRetry={refetch}
+            skeletonHeights={[120, 260, 120]}
+          />
         )}
       </ScreenScrollView>
     </Screen>

@@ -1,11 +1,10 @@
-import {type ReactNode, useState} from 'react';
+import {useState, type ReactNode} from 'react';
 import {getDefaultDrawMonth} from '../../../../lib/Helpers/prizeDrawHelper';
 import {useAdminRefresh} from '../../../../lib/Hooks/useAdminRefresh';
 import {useDrawMonths, usePrizeDraw} from '../../../../lib/Hooks/usePrizeDraws';
-import ErrorState from '../../../Controls/ErrorState';
+import QueryFallback from '../../../Controls/QueryFallback';
 import Screen from '../../../Controls/Screen';
 import ScreenScrollView from '../../../Controls/ScreenScrollView';
-import SkeletonStack from '../../../Controls/SkeletonStack';
 import DrawDetail from './DrawDetail';
 import DrawMonthList from './DrawMonthList';
 
@@ -32,15 +31,14 @@ export default function DrawsSection({header}: Props) {
       </DrawDetail>
     );
   }
-  const error = months.error ?? draw.error;
   return (
     <Screen header={header}>
       <ScreenScrollView>
-        {error ? (
-          <ErrorState error={error} onRetry={refreshAdminData} />
-        ) : (
-          <SkeletonStack heights={[100, 280, 72]} />
-        )}
+        <QueryFallback
+          error={months.error ?? draw.error}
+          onRetry={refreshAdminData}
+          skeletonHeights={[100, 280, 72]}
+        />
       </ScreenScrollView>
     </Screen>
   );

@@ -2,11 +2,10 @@ import {faUserClock} from '@fortawesome/free-solid-svg-icons/faUserClock';
 import {formatQuantity} from '../../../../lib/Helpers/textHelper';
 import {useEligibleMembers} from '../../../../lib/Hooks/usePrizeDraws';
 import type {PrizeDrawResponse} from '../../../../types/ApiSchema';
-import ErrorState from '../../../Controls/ErrorState';
 import ListGroup from '../../../Controls/ListGroup';
 import ListRow from '../../../Controls/ListRow';
 import MemberRow from '../../../Controls/MemberRow';
-import SkeletonStack from '../../../Controls/SkeletonStack';
+import QueryFallback from '../../../Controls/QueryFallback';
 import NextPageButton from './NextPageButton';
 
 interface Props {
@@ -16,10 +15,12 @@ interface Props {
 export default function EligibleMemberList({draw}: Props) {
   const members = useEligibleMembers(draw.month);
   if (!members.items) {
-    return members.error ? (
-      <ErrorState error={members.error} onRetry={members.refetch} />
-    ) : (
-      <SkeletonStack heights={[280]} />
+    return (
+      <QueryFallback
+        error={members.error}
+        onRetry={members.refetch}
+        skeletonHeights={[280]}
+      />
     );
   }
   const emptyMessage =

@@ -1,8 +1,8 @@
 import {faCopy} from '@fortawesome/free-regular-svg-icons/faCopy';
 import {faUserSlash} from '@fortawesome/free-solid-svg-icons/faUserSlash';
 import {formatAttribution} from '../../../../lib/Helpers/moderationHelper';
+import {useCopyEmail} from '../../../../lib/Hooks/useCopyEmail';
 import {useViewerZone} from '../../../../lib/Hooks/useLocalDate';
-import {useServices} from '../../../../lib/Hooks/useServices';
 import type {PrizeDrawResponse} from '../../../../types/ApiSchema';
 import AppText from '../../../Controls/AppText';
 import Avatar from '../../../Controls/Avatar';
@@ -15,13 +15,8 @@ interface Props {
 }
 
 export default function WinnerList({draw}: Props) {
-  const {adapters, dialogs} = useServices();
+  const copyEmail = useCopyEmail();
   const zone = useViewerZone();
-
-  function copyEmail(email: string): void {
-    adapters.sharing.copyText(email);
-    dialogs.showToast('Email address copied');
-  }
 
   return (
     <>

@@ -1,9 +1,8 @@
-import {StyleSheet, View} from 'react-native';
 import {describeTarget} from '../../../../lib/Helpers/moderationHelper';
 import {useReportResolution} from '../../../../lib/Hooks/useModeration';
-import {spacing} from '../../../../styles/layout';
 import type {ReportGroup} from '../../../../types/ApiSchema';
 import Button from '../../../Controls/Button';
+import ButtonRow from '../../../Controls/ButtonRow';
 import TargetCard from './TargetCard';
 
 interface Props {
@@ -17,7 +16,7 @@ export default function OpenReportCard({group}: Props) {
   const targetName = describeTarget(group);
   return (
     <TargetCard target={group}>
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           label="Dismiss"
           accessibilityLabel={`Dismiss report on ${targetName}`}
@@ -26,7 +25,6 @@ export default function OpenReportCard({group}: Props) {
           isLoading={dismissal.isPending}
           isDisabled={sanction.isPending}
           onPress={dismissal.execute}
-          style={styles.button}
         />
         <Button
           label={sanctionLabel}
@@ -36,14 +34,8 @@ export default function OpenReportCard({group}: Props) {
           isLoading={sanction.isPending}
           isDisabled={dismissal.isPending}
           onPress={sanction.execute}
-          style={styles.button}
         />
-      </View>
+      </ButtonRow>
     </TargetCard>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small},
-  button: {flexGrow: 1},
-});

@@ -6,6 +6,7 @@ import type {ReportGroup} from '../../../../types/ApiSchema';
 import AppText from '../../../Controls/AppText';
 import Artwork from '../../../Controls/Artwork';
 import Avatar from '../../../Controls/Avatar';
+import Thumbnail from '../../../Controls/Thumbnail';
 
 const SIDE_IMAGE_SIZE = 56;
 
@@ -34,22 +35,21 @@ export default function TargetContent({target}: Props) {
       </View>
     );
   }
-  const uri = getMediaUrl(drawing.thumbnailKey);
   if (commentBody !== null) {
     return (
       <View style={[styles.panel, styles.row]}>
-        <Artwork
-          uri={uri}
-          averageColor={drawing.averageColor}
-          style={styles.thumbnail}
-        />
+        <Thumbnail drawing={drawing} style={styles.thumbnail} />
         <AppText style={styles.rowText}>{commentBody}</AppText>
       </View>
     );
   }
   return (
     <View style={styles.panel}>
-      <Artwork uri={uri} resizeMode="contain" style={styles.artwork} />
+      <Artwork
+        uri={getMediaUrl(drawing.thumbnailKey)}
+        resizeMode="contain"
+        style={styles.artwork}
+      />
       <View>
         <AppText variant="bodyStrong">
           {drawing.title || 'Untitled drawing'}

@@ -1,8 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import ThemeFormModal from '../../../components/Modals/ThemeForm/ThemeFormModal';
-import {createErrorResponse} from '../../support/fakeServer';
-import {renderScreen} from '../../support/renderScreen';
-import {createTestServices} from '../../support/testServices';
+import ThemeFormModal from '../../../../components/Modals/ThemeForm/ThemeFormModal';
+import {createErrorResponse} from '../../../support/fakeServer';
+import {renderScreen} from '../../../support/renderScreen';
+import {createTestServices} from '../../../support/testServices';
 
 async function renderThemeForm(handlers = {}) {
   const services = await createTestServices({

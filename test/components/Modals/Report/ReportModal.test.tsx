@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import ReportModal from '../../../components/Modals/ReportModal';
-import {renderScreen} from '../../support/renderScreen';
-import {createTestServices} from '../../support/testServices';
+import ReportModal from '../../../../components/Modals/Report/ReportModal';
+import {renderScreen} from '../../../support/renderScreen';
+import {createTestServices} from '../../../support/testServices';
 
 beforeEach(async () => {
   const route = {params: {targetType: 'comment', targetId: 'comment-1'}};

@@ -1,10 +1,10 @@
 import {faCircle} from '@fortawesome/free-regular-svg-icons/faCircle';
 import {faCircleCheck} from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import {View} from 'react-native';
-import Icon from './Icon';
-import ListGroup from './ListGroup';
-import ListRow from './ListRow';
-import Touchable from './Touchable';
+import Icon from '../../Controls/Icon';
+import ListGroup from '../../Controls/ListGroup';
+import ListRow from '../../Controls/ListRow';
+import Touchable from '../../Controls/Touchable';
 
 interface Props {
   label: string;

@@ -1,16 +1,16 @@
 import {faImage} from '@fortawesome/free-solid-svg-icons/faImage';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {hasErrorCode} from '../../../lib/Helpers/errorHelper';
-import type {DrawingQuery} from '../../../lib/Hooks/useDrawing';
-import {spacing} from '../../../styles/layout';
-import ErrorState from '../../Controls/ErrorState';
-import NotFoundState from '../../Controls/NotFoundState';
-import Screen from '../../Controls/Screen';
-import ScreenHeader from '../../Controls/ScreenHeader';
-import ScreenScrollView from '../../Controls/ScreenScrollView';
-import Skeleton from '../../Controls/Skeleton';
-import SkeletonStack from '../../Controls/SkeletonStack';
+import {hasErrorCode} from '../../lib/Helpers/errorHelper';
+import type {DrawingQuery} from '../../lib/Hooks/useDrawing';
+import {spacing} from '../../styles/layout';
+import ErrorState from './ErrorState';
+import NotFoundState from './NotFoundState';
+import Screen from './Screen';
+import ScreenHeader from './ScreenHeader';
+import ScreenScrollView from './ScreenScrollView';
+import Skeleton from './Skeleton';
+import SkeletonStack from './SkeletonStack';
 
 interface Props {
   query: DrawingQuery;
