@@ -36,3 +36,20 @@ export const typography = StyleSheet.create({
 });
 
 export type TextVariant = keyof typeof typography;
+
+const MAX_LARGE_TITLE_LENGTH = 24;
+
+/** Returns a smaller variant for a long `title`. */
+export function getTitleVariant(title: string): TextVariant {
+  return title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
+}
+
+export const DEFAULT_MAX_FONT_SCALE = 2;
+
+/** Large variants scale less than body text, as the system's own titles do. */
+export const maxFontScales: Partial<Record<TextVariant, number>> = {
+  streakNumber: 1.3,
+  display: 1.4,
+  title: 1.5,
+  heading: 1.8,
+};

@@ -59,7 +59,7 @@ const useStyles = createThemedStyles(colors => ({
     marginTop: 'auto',
     borderTopLeftRadius: 20,
     borderTopRightRadius: 20,
-    backgroundColor: colors.background,
+    backgroundColor: colors.surfaceMuted,
   },
   content: {gap: spacing.gap, padding: spacing.gutter},
 }));

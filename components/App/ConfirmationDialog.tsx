@@ -51,6 +51,8 @@ const useStyles = createThemedStyles(colors => ({
   dialog: {
     maxHeight: '80%',
     margin: spacing.section,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radius.banner,
     backgroundColor: colors.surface,
   },

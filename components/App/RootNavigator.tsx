@@ -9,7 +9,7 @@ import DeleteAccountModal from '../Modals/DeleteAccountModal';
 import DrawingFormModal from '../Modals/DrawingForm/DrawingFormModal';
 import EditDrawingModal from '../Modals/EditDrawing/EditDrawingModal';
 import EditProfileModal from '../Modals/EditProfile/EditProfileModal';
-import ImageViewerModal from '../Modals/ImageViewerModal';
+import ImageViewerModal from '../Modals/ImageViewer/ImageViewerModal';
 import PostedModal from '../Modals/Posted/PostedModal';
 import PrizeWonModal from '../Modals/PrizeWonModal';
 import ReportModal from '../Modals/Report/ReportModal';

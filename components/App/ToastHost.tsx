@@ -7,7 +7,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import {useAnnouncement} from '../../lib/Hooks/useAnnouncement';
 import {useServices} from '../../lib/Hooks/useServices';
-import {radius, spacing} from '../../styles/layout';
+import {BOX_SHADOW, radius, spacing} from '../../styles/layout';
 import Callout from '../Controls/Callout';
 
 const TOAST_DURATION_MS = 3000;
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     left: spacing.gutter,
     right: spacing.gutter,
     borderRadius: radius.card,
-    boxShadow: '0 6px 20px rgba(2, 6, 23, 0.25)',
+    boxShadow: BOX_SHADOW,
     pointerEvents: 'none',
   },
 });

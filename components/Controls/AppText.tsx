@@ -1,7 +1,12 @@
 import {Text, type TextProps} from 'react-native';
 import type {ColorName} from '../../styles/colors';
 import {useColors} from '../../styles/theme';
-import {type TextVariant, typography} from '../../styles/typography';
+import {
+  DEFAULT_MAX_FONT_SCALE,
+  maxFontScales,
+  typography,
+  type TextVariant,
+} from '../../styles/typography';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -19,7 +24,7 @@ export default function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales[variant] ?? DEFAULT_MAX_FONT_SCALE}
       style={[
         typography[variant],
         {color: colors[color], textAlign: align},

@@ -1,5 +1,5 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {type ReactNode, useEffect} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {ScrollView, StatusBar, View} from 'react-native';
 import Animated, {
   useSharedValue,
@@ -16,19 +16,13 @@ const HERO_DELAY_MS = 200;
 const HERO_SPRING = {duration: 600, dampingRatio: 0.55};
 
 interface Props {
-  /** The picture that the confetti bursts from. */
+  /** The image that the confetti bursts from. */
   hero: ReactNode;
   children: ReactNode;
-  /** The label of the button that closes the screen. */
-  buttonLabel?: string;
 }
 
 /** A full-screen celebration on the banner color. */
-export default function CelebrationScreen({
-  hero,
-  children,
-  buttonLabel = 'Done',
-}: Props) {
+export default function CelebrationScreen({hero, children}: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -49,7 +43,7 @@ export default function CelebrationScreen({
         {children}
       </ScrollView>
       <Button
-        label={buttonLabel}
+        label="Done"
         variant="streak"
         onPress={navigation.goBack}
         style={styles.button}

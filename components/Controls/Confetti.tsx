@@ -2,11 +2,11 @@ import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {
   Easing,
-  type SharedValue,
   useAnimatedStyle,
   useSharedValue,
   withDelay,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
 import {darkColors} from '../../styles/colors';
 import {radius} from '../../styles/layout';
@@ -15,10 +15,10 @@ const PIECE_COUNT = 40;
 const START_DELAY_MS = 350;
 const BURST_DURATION_MS = 1400;
 // Pieces may overshoot the parent's sides and top, but not the text below it.
-const MAX_OFFSET_RATIO = {sideways: 0.58, up: 0.75, down: 0.48};
+const MAX_OFFSET_RATIO = {horizontal: 0.58, up: 0.75, down: 0.48};
 // Successive multiples of the golden angle look random and never cluster.
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
-// The ground is navy in both color schemes.
+// The background is `banner`, which is dark in both color schemes.
 const PIECE_COLORS = [
   darkColors.streak,
   darkColors.like,
@@ -36,8 +36,8 @@ function ConfettiPiece({index, area, progress}: PieceProps) {
   const distance = 0.6 + 0.4 * (index / PIECE_COUNT);
   const unitX = Math.cos(index * GOLDEN_ANGLE) * distance;
   const unitY = Math.sin(index * GOLDEN_ANGLE) * distance;
-  const {sideways, up, down} = MAX_OFFSET_RATIO;
-  const offsetX = unitX * area.width * sideways;
+  const {horizontal, up, down} = MAX_OFFSET_RATIO;
+  const offsetX = unitX * area.width * horizontal;
   const offsetY = unitY * area.height * (unitY < 0 ? up : down);
   const rotationDegrees = 200 + ((index * 67) % 360);
   const motionStyle = useAnimatedStyle(() => ({

@@ -1,6 +1,7 @@
 import type {FlashListRef, ListRenderItemInfo} from '@shopify/flash-list';
 import type {ReactElement, RefObject} from 'react';
 import {StyleSheet} from 'react-native';
+import {useIsLargeText} from '../../lib/Hooks/useIsLargeText';
 import type {PagedQuery} from '../../lib/Hooks/usePagedQuery';
 import {spacing} from '../../styles/layout';
 import type {DrawingResponse} from '../../types/ApiSchema';
@@ -24,12 +25,13 @@ function getDrawingId(drawing: DrawingResponse): string {
   return drawing.id;
 }
 
-/** A paged, two-column grid of drawing cards. */
+/** A paged grid of drawing cards. */
 export default function DrawingGrid({header, ...listProps}: Props) {
+  const isLargeText = useIsLargeText();
   return (
     <PagedList
       {...listProps}
-      numColumns={2}
+      numColumns={isLargeText ? 1 : 2}
       renderItem={renderCard}
       keyExtractor={getDrawingId}
       skeleton={<DrawingGridSkeleton />}

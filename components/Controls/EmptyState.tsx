@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Tone} from '../../styles/colors';
 import {spacing} from '../../styles/layout';
 import AppText from './AppText';
-import IconCircle from './IconCircle';
+import EmptyStateIllustration from './EmptyStateIllustration';
 
 interface Props {
   icon: IconDefinition;
@@ -19,12 +19,12 @@ export default function EmptyState({
   icon,
   title,
   message,
-  tone,
+  tone = 'info',
   children,
 }: Props) {
   return (
     <View style={styles.container}>
-      <IconCircle icon={icon} size={88} tone={tone} />
+      <EmptyStateIllustration icon={icon} tone={tone} />
       <AppText role="heading" variant="title" align="center">
         {title}
       </AppText>
@@ -39,6 +39,9 @@ export default function EmptyState({
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 330,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.gap,

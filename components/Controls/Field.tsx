@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../styles/layout';
 import AppText from './AppText';
 import InlineError from './InlineError';
 
@@ -23,7 +24,10 @@ export default function Field({
   return (
     <View style={styles.field}>
       <View style={styles.labelRow}>
-        <AppText variant="secondaryStrong" color="textSecondary">
+        <AppText
+          variant="secondaryStrong"
+          color="textSecondary"
+          style={styles.label}>
           {label}
         </AppText>
         {accessory}
@@ -41,5 +45,6 @@ export default function Field({
 
 const styles = StyleSheet.create({
   field: {gap: 6},
-  labelRow: {flexDirection: 'row', justifyContent: 'space-between'},
+  labelRow: {flexDirection: 'row', gap: spacing.small},
+  label: {flex: 1},
 });

@@ -68,10 +68,15 @@ const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.tight,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
+    paddingLeft: spacing.tight,
+    paddingRight: 6,
   },
-  large: {gap: spacing.small, paddingHorizontal: spacing.small},
+  large: {
+    gap: spacing.small,
+    paddingLeft: spacing.small,
+    paddingRight: spacing.small,
+  },
 });

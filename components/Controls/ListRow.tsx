@@ -40,23 +40,21 @@ export default function ListRow({
           color={isDestructive ? 'dangerText' : 'textSecondary'}
         />
       )}
-      <View style={styles.text}>
-        <AppText
-          variant={icon ? 'body' : 'bodyStrong'}
-          color={isDestructive ? 'dangerText' : 'text'}>
-          {label}
-        </AppText>
-        {description ? (
-          <AppText variant="secondary" color="textSecondary">
-            {description}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <AppText
+            variant={icon ? 'body' : 'bodyStrong'}
+            color={isDestructive ? 'dangerText' : 'text'}>
+            {label}
           </AppText>
-        ) : null}
+          {description ? (
+            <AppText variant="secondary" color="textSecondary">
+              {description}
+            </AppText>
+          ) : null}
+        </View>
+        {value ? <AppText color="textSecondary">{value}</AppText> : null}
       </View>
-      {value ? (
-        <AppText color="textSecondary" align="right" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
       {trailing ??
         (onPress && (
           <Icon icon={faChevronRight} size={12} color="controlBorder" />
@@ -83,6 +81,13 @@ const styles = StyleSheet.create({
     minHeight: 50,
     paddingVertical: 10,
   },
-  text: {flex: 1},
-  value: {maxWidth: '45%'},
+  // A value that does not fit beside the label wraps below it.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.small,
+  },
+  text: {flexGrow: 1, flexShrink: 1},
 });

@@ -1,14 +1,18 @@
 import {faMinus} from '@fortawesome/free-solid-svg-icons/faMinus';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
-import {type Ref, useContext} from 'react';
+import {useContext, type Ref} from 'react';
 import {TextInput, View} from 'react-native';
+import {useIsLargeText} from '../../lib/Hooks/useIsLargeText';
 import {InputFocusContext} from '../../lib/Hooks/useScrollToInput';
-import {MIN_TOUCH_SIZE} from '../../styles/layout';
+import {MIN_TOUCH_SIZE, spacing} from '../../styles/layout';
 import {createThemedStyles} from '../../styles/theme';
+import AppText from './AppText';
+import Card from './Card';
 import IconButton from './IconButton';
 
 interface Props {
   label: string;
+  description: string;
   /** The typed text. The buttons keep it in range; the form validates typing. */
   value: string;
   minimum: number;
@@ -19,6 +23,7 @@ interface Props {
 
 export default function NumberStepper({
   label,
+  description,
   value,
   minimum,
   maximum,
@@ -26,6 +31,7 @@ export default function NumberStepper({
   ref,
 }: Props) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const scrollToInput = useContext(InputFocusContext);
   const numericValue = Math.trunc(Number(value)) || 0;
 
@@ -34,37 +40,47 @@ export default function NumberStepper({
   }
 
   return (
-    <View style={styles.row}>
-      <IconButton
-        icon={faMinus}
-        label={`Decrease ${label.toLowerCase()}`}
-        isDisabled={numericValue <= minimum}
-        onPress={() => addStep(-1)}
-      />
-      <TextInput
-        ref={ref}
-        aria-label={label}
-        value={value}
-        onChangeText={onChange}
-        onFocus={scrollToInput}
-        inputMode="numeric"
-        // The iOS number pad has no return key; this adds a Done button.
-        enterKeyHint="done"
-        maxFontSizeMultiplier={1.2}
-        selectTextOnFocus
-        style={styles.input}
-      />
-      <IconButton
-        icon={faPlus}
-        label={`Increase ${label.toLowerCase()}`}
-        isDisabled={numericValue >= maximum}
-        onPress={() => addStep(1)}
-      />
-    </View>
+    <Card style={[styles.card, !isLargeText && styles.row]}>
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{label}</AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {description}
+        </AppText>
+      </View>
+      <View style={styles.row}>
+        <IconButton
+          icon={faMinus}
+          label={`Decrease ${label.toLowerCase()}`}
+          isDisabled={numericValue <= minimum}
+          onPress={() => addStep(-1)}
+        />
+        <TextInput
+          ref={ref}
+          aria-label={label}
+          value={value}
+          onChangeText={onChange}
+          onFocus={scrollToInput}
+          inputMode="numeric"
+          // The iOS number pad has no return key; this adds a Done button.
+          enterKeyHint="done"
+          maxFontSizeMultiplier={1.2}
+          selectTextOnFocus
+          style={styles.input}
+        />
+        <IconButton
+          icon={faPlus}
+          label={`Increase ${label.toLowerCase()}`}
+          isDisabled={numericValue >= maximum}
+          onPress={() => addStep(1)}
+        />
+      </View>
+    </Card>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  card: {gap: spacing.small, paddingVertical: 10},
+  text: {flexGrow: 1, flexShrink: 1},
   row: {flexDirection: 'row', alignItems: 'center'},
   input: {
     width: 68,

@@ -1,14 +1,16 @@
 import {
   Image,
+  View,
   type ImageSourcePropType,
   type StyleProp,
-  View,
   type ViewStyle,
 } from 'react-native';
+import {BOX_SHADOW} from '../../styles/layout';
 import {createThemedStyles} from '../../styles/theme';
 
 interface Props {
-  source: ImageSourcePropType;
+  /** Without it, the print is blank. */
+  source?: ImageSourcePropType;
   width: number;
   height?: number;
   rotationDegrees?: number;
@@ -27,11 +29,13 @@ export default function Print({
   const transform = [{rotate: `${rotationDegrees}deg`}];
   return (
     <View aria-hidden style={[styles.print, {width, height, transform}, style]}>
-      <Image
-        source={source}
-        accessibilityIgnoresInvertColors
-        style={styles.image}
-      />
+      {source && (
+        <Image
+          source={source}
+          accessibilityIgnoresInvertColors
+          style={styles.image}
+        />
+      )}
     </View>
   );
 }
@@ -41,7 +45,7 @@ const useStyles = createThemedStyles(colors => ({
     padding: 4,
     borderRadius: 6,
     backgroundColor: colors.paper,
-    boxShadow: '0 4px 14px rgba(2, 6, 23, 0.25)',
+    boxShadow: BOX_SHADOW,
   },
   image: {width: '100%', height: '100%', borderRadius: 2},
 }));

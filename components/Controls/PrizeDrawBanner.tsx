@@ -1,11 +1,11 @@
 import {faTicket} from '@fortawesome/free-solid-svg-icons/faTicket';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../../lib/Hooks/useIsLargeText';
 import {spacing} from '../../styles/layout';
+import {getTitleVariant} from '../../styles/typography';
 import AppText from './AppText';
 import Card from './Card';
 import Icon from './Icon';
-
-const MAX_LARGE_TITLE_LENGTH = 24;
 
 interface Props {
   overline: string;
@@ -14,6 +14,7 @@ interface Props {
 }
 
 export default function PrizeDrawBanner({overline, title, message}: Props) {
+  const isLargeText = useIsLargeText();
   return (
     <Card variant="banner" style={styles.banner}>
       <View style={styles.text}>
@@ -22,7 +23,7 @@ export default function PrizeDrawBanner({overline, title, message}: Props) {
         </AppText>
         <AppText
           role="heading"
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+          variant={getTitleVariant(title)}
           color="onBanner">
           {title}
         </AppText>
@@ -30,7 +31,7 @@ export default function PrizeDrawBanner({overline, title, message}: Props) {
           {message}
         </AppText>
       </View>
-      <Icon icon={faTicket} size={46} color="streak" />
+      {!isLargeText && <Icon icon={faTicket} size={46} color="streak" />}
     </Card>
   );
 }

@@ -1,9 +1,10 @@
-import {type Ref, useContext, useState} from 'react';
+import {useContext, useState, type Ref} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
 import {countCharacters} from '../../lib/Helpers/textHelper';
 import {InputFocusContext} from '../../lib/Hooks/useScrollToInput';
 import {radius} from '../../styles/layout';
 import {createThemedStyles, useColors} from '../../styles/theme';
+import {DEFAULT_MAX_FONT_SCALE} from '../../styles/typography';
 import AppText from './AppText';
 import Field from './Field';
 
@@ -43,7 +44,7 @@ export default function TextField({
     <Field label={label} accessory={counter} hint={hint} error={error}>
       <TextInput
         aria-label={label}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         onFocus={event => {
           setIsFocused(true);

@@ -1,15 +1,16 @@
 import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
-import {faPenNib} from '@fortawesome/free-solid-svg-icons/faPenNib';
 import {StyleSheet, View} from 'react-native';
 import {formatDate} from '../../lib/Helpers/dateHelper';
+import {useIsLargeText} from '../../lib/Hooks/useIsLargeText';
 import {useMediaUrl} from '../../lib/Hooks/useMediaUrl';
 import {spacing} from '../../styles/layout';
+import {getTitleVariant} from '../../styles/typography';
 import type {ThemeResponse} from '../../types/ApiSchema';
 import AppText from './AppText';
 import Card from './Card';
 import Icon from './Icon';
 import Pill from './Pill';
-import Print from './Print';
+import ThemeBannerCover from './ThemeBannerCover';
 import Touchable from './Touchable';
 
 export const THEME_BANNER_MIN_HEIGHT = 148;
@@ -38,6 +39,7 @@ export default function ThemeBanner({
   onPress,
 }: Props) {
   const getMediaUrl = useMediaUrl();
+  const isLargeText = useIsLargeText();
   const {title, prompt} = theme ?? FREE_DRAW_TEXT;
   const monthName = formatDate(month, 'month');
   const coverUri =
@@ -60,11 +62,9 @@ export default function ThemeBanner({
           )}
         </View>
         <AppText
-          variant="title"
+          variant={getTitleVariant(title)}
           color="onBanner"
-          numberOfLines={maxLineCount}
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}>
+          numberOfLines={maxLineCount}>
           {title}
         </AppText>
         <AppText
@@ -77,24 +77,7 @@ export default function ThemeBanner({
           <Pill label={`Today: ${idea}`} tone="streak" style={styles.idea} />
         ) : null}
       </View>
-      {coverUri ? (
-        <View style={styles.cover}>
-          <Print
-            source={{uri: coverUri}}
-            width={92}
-            rotationDegrees={-8}
-            style={styles.backPrint}
-          />
-          <Print
-            source={{uri: coverUri}}
-            width={96}
-            rotationDegrees={8}
-            style={styles.frontPrint}
-          />
-        </View>
-      ) : (
-        <Icon icon={faPenNib} size={64} color="onBannerMuted" />
-      )}
+      {!isLargeText && <ThemeBannerCover uri={coverUri} />}
     </Card>
   );
 
@@ -118,10 +101,5 @@ const styles = StyleSheet.create({
   text: {flex: 1, gap: spacing.tight},
   overlineRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.tight},
   overline: {flexShrink: 1},
-  title: {fontSize: 23, lineHeight: 28},
   idea: {alignSelf: 'flex-start', marginTop: spacing.tight},
-  // The front print extends past the banner's edge, which clips it.
-  cover: {width: 108, height: 120},
-  backPrint: {position: 'absolute', top: 6, left: 0},
-  frontPrint: {position: 'absolute', top: 4, left: 28},
 });

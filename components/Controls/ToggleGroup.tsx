@@ -9,8 +9,8 @@ interface Props<Value> {
   options: readonly {value: Value; label: string}[];
   value: Value;
   onChange(value: NoInfer<Value>): void;
-  /** Divides the full width among the options. */
-  isStretched?: boolean;
+  /** `stretched` fills the row. `underlined` is for a group below another group. */
+  variant?: 'outlined' | 'stretched' | 'underlined';
 }
 
 export default function ToggleGroup<Value extends string>({
@@ -18,11 +18,16 @@ export default function ToggleGroup<Value extends string>({
   options,
   value,
   onChange,
-  isStretched,
+  variant = 'outlined',
 }: Props<Value>) {
   const styles = useStyles();
+  const isUnderlined = variant === 'underlined';
+  const unselectedColor = isUnderlined ? 'textSecondary' : 'text';
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, isUnderlined && styles.underlinedGroup]}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -33,12 +38,13 @@ export default function ToggleGroup<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[
               styles.toggle,
-              isStretched && styles.stretched,
-              isSelected && styles.selected,
+              styles[variant],
+              isSelected &&
+                (isUnderlined ? styles.selectedUnderline : styles.selected),
             ]}>
             <AppText
               variant="label"
-              color={isSelected ? 'selectedText' : 'text'}
+              color={isSelected ? 'selectedText' : unselectedColor}
               align="center">
               {option.label}
             </AppText>
@@ -49,21 +55,29 @@ export default function ToggleGroup<Value extends string>({
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  group: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small},
-  toggle: {
-    justifyContent: 'center',
-    minHeight: MIN_TOUCH_SIZE,
-    minWidth: MIN_TOUCH_SIZE,
-    paddingHorizontal: 14,
+const useStyles = createThemedStyles(colors => {
+  const outline = {
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.toggle,
     backgroundColor: colors.surface,
-  },
-  stretched: {flexGrow: 1, paddingHorizontal: spacing.tight},
-  selected: {
-    borderColor: colors.selectedBorder,
-    backgroundColor: colors.selectedFill,
-  },
-}));
+  };
+  return {
+    group: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small},
+    underlinedGroup: {gap: 0},
+    toggle: {
+      justifyContent: 'center',
+      minHeight: MIN_TOUCH_SIZE,
+      minWidth: MIN_TOUCH_SIZE,
+      paddingHorizontal: spacing.tight,
+    },
+    outlined: {...outline, paddingHorizontal: 14},
+    stretched: {...outline, flexGrow: 1},
+    underlined: {flexGrow: 1, borderBottomWidth: 2, borderColor: colors.border},
+    selected: {
+      borderColor: colors.selectedBorder,
+      backgroundColor: colors.selectedFill,
+    },
+    selectedUnderline: {borderColor: colors.accent},
+  };
+});

@@ -1,8 +1,8 @@
 import {
   Pressable,
+  StyleSheet,
   type PressableProps,
   type StyleProp,
-  StyleSheet,
   type ViewStyle,
 } from 'react-native';
 
@@ -28,5 +28,5 @@ export default function Touchable({style, disabled, ...pressableProps}: Props) {
 
 const styles = StyleSheet.create({
   pressed: {opacity: 0.7},
-  disabled: {opacity: 0.5},
+  disabled: {opacity: 0.45},
 });

@@ -26,8 +26,7 @@ export default function PrizeWonModal({route}: RootScreenProps<'PrizeWon'>) {
         role="heading"
         variant="streakNumber"
         color="onBanner"
-        align="center"
-        maxFontSizeMultiplier={1.3}>
+        align="center">
         You won!
       </AppText>
       <AppText variant="bodyStrong" color="onBanner" align="center">

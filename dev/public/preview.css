@@ -32,14 +32,22 @@ textarea {
 }
 #panel {
   display: none;
-  width: 300px;
-  max-height: 100%;
+  box-sizing: border-box;
+  width: 320px;
+  max-height: calc(100% - 24px);
+  padding: 24px;
+  border-radius: 16px;
+  background: light-dark(#f8fafc, #0b1220);
   overflow-y: auto;
   font-size: 14px;
   line-height: 1.5;
 }
+#panel h2:first-child {
+  margin-top: 0;
+}
 #panel h2 {
   margin: 24px 0 8px;
+  color: light-dark(#4b5563, #a3b1c6);
   font-size: 11px;
   letter-spacing: 0.08em;
   text-transform: uppercase;
@@ -55,6 +63,13 @@ textarea {
 }
 #panel button {
   margin-right: 6px;
+  padding: 7px 12px;
+  border: 1px solid light-dark(#cbd5e1, #2a3750);
+  border-radius: 8px;
+  background: light-dark(#ffffff, #151e30);
+  font: inherit;
+  font-weight: 600;
+  cursor: pointer;
 }
 #panel .code {
   font-size: 28px;

@@ -14,19 +14,22 @@ const MARK_COUNT_TEXTS = [
   'All five marks',
 ];
 
-/** Returns the marks from Monday to Sunday in the week of `newPostDate`. */
+/** Returns the marks from Monday to Sunday in the week of `date`. */
+export function listWeekMarks(date: string, postDates: string[]): TallyMark[] {
+  const monday = addDays(date, -getWeekdayIndex(date));
+  return Array.from({length: 7}, (_, index) =>
+    postDates.includes(addDays(monday, index)) ? 'posted' : 'unposted',
+  );
+}
+
+/** Returns the marks in the week of `newPostDate`, whose own mark is `new`. */
 export function buildWeekTally(
   newPostDate: string,
   postDates: string[],
 ): TallyMark[] {
-  const monday = addDays(newPostDate, -getWeekdayIndex(newPostDate));
-  return Array.from({length: 7}, (_, index) => {
-    const date = addDays(monday, index);
-    if (date === newPostDate) {
-      return 'new';
-    }
-    return postDates.includes(date) ? 'posted' : 'unposted';
-  });
+  return listWeekMarks(newPostDate, postDates).map((mark, index) =>
+    index === getWeekdayIndex(newPostDate) ? 'new' : mark,
+  );
 }
 
 export function describeWeekTally(

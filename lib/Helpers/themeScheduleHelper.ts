@@ -1,5 +1,6 @@
 import type {ThemeResponse} from '../../types/ApiSchema';
 import {addMonths} from './dateHelper';
+import {formatQuantity} from './textHelper';
 
 export function findTheme(
   themes: ThemeResponse[],
@@ -26,4 +27,15 @@ export function listMonthsNeedingTheme(
   return [currentMonth, addMonths(currentMonth, 1)].filter(
     month => !findTheme(themes, month),
   );
+}
+
+export function describeIdeasAndPrize({
+  dailyIdeas,
+  prizeDescription,
+}: ThemeResponse): string {
+  const ideaSummary =
+    dailyIdeas.length > 0
+      ? formatQuantity(dailyIdeas.length, 'idea')
+      : 'No ideas';
+  return `${ideaSummary} · ${prizeDescription ? 'Prize set' : 'No prize'}`;
 }

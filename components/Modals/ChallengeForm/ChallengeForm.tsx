@@ -112,7 +112,7 @@ export default function ChallengeForm({
                   options={TYPE_OPTIONS}
                   value={field.value}
                   onChange={field.onChange}
-                  isStretched
+                  variant="stretched"
                 />
               )}
             />

@@ -1,16 +1,14 @@
-import {type Control, useController, useWatch} from 'react-hook-form';
+import {useController, useWatch, type Control} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {
-  type ChallengeFormValues,
   getTargetError,
   MAX_CHALLENGE_TARGET,
+  type ChallengeFormValues,
 } from '../../../lib/Helpers/challengeFormHelper';
 import {CHALLENGE_UNITS} from '../../../lib/Helpers/challengeTextHelper';
 import {formatQuantity} from '../../../lib/Helpers/textHelper';
 import {spacing} from '../../../styles/layout';
 import InlineError from '../../Controls/InlineError';
-import ListGroup from '../../Controls/ListGroup';
-import ListRow from '../../Controls/ListRow';
 import NumberStepper from '../../Controls/NumberStepper';
 
 interface Props {
@@ -26,22 +24,15 @@ export default function TargetField({control}: Props) {
   });
   return (
     <View style={styles.field}>
-      <ListGroup>
-        <ListRow
-          label="Target"
-          description={`1 to ${formatQuantity(MAX_CHALLENGE_TARGET, unit)}`}
-          trailing={
-            <NumberStepper
-              ref={field.ref}
-              label="Target"
-              value={field.value}
-              minimum={1}
-              maximum={MAX_CHALLENGE_TARGET}
-              onChange={field.onChange}
-            />
-          }
-        />
-      </ListGroup>
+      <NumberStepper
+        ref={field.ref}
+        label="Target"
+        description={`1 to ${formatQuantity(MAX_CHALLENGE_TARGET, unit)}`}
+        value={field.value}
+        minimum={1}
+        maximum={MAX_CHALLENGE_TARGET}
+        onChange={field.onChange}
+      />
       <InlineError message={fieldState.error?.message} />
     </View>
   );

@@ -1,4 +1,5 @@
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {getPrintSize} from '../../../lib/Helpers/printSizeHelper';
 import {useAnnouncement} from '../../../lib/Hooks/useAnnouncement';
 import {useMediaUrl} from '../../../lib/Hooks/useMediaUrl';
 import type {RootScreenProps} from '../../../types/Navigation';
@@ -13,7 +14,6 @@ import StreakOutcome from './StreakOutcome';
 // The print's long edge as a share of the screen height. It is smaller when rows follow.
 const PRINT_HEIGHT_RATIO = 0.29;
 const COMPACT_PRINT_HEIGHT_RATIO = 0.2;
-const MIN_PRINT_EDGE_RATIO = 0.6;
 
 export default function PostedModal({route}: RootScreenProps<'Posted'>) {
   const {result, challengeIds} = route.params;
@@ -24,12 +24,6 @@ export default function PostedModal({route}: RootScreenProps<'Posted'>) {
   const hasRows = result.earnedAchievements.length + challengeIds.length > 0;
   const longEdge =
     frame.height * (hasRows ? COMPACT_PRINT_HEIGHT_RATIO : PRINT_HEIGHT_RATIO);
-  const scaleEdge = (edge: number) =>
-    longEdge *
-    Math.max(
-      MIN_PRINT_EDGE_RATIO,
-      edge / Math.max(result.width, result.height),
-    );
 
   return (
     <CelebrationScreen
@@ -37,8 +31,7 @@ export default function PostedModal({route}: RootScreenProps<'Posted'>) {
       hero={
         <Print
           source={{uri: getMediaUrl(result.thumbnailKey)}}
-          width={scaleEdge(result.width)}
-          height={scaleEdge(result.height)}
+          {...getPrintSize(result, longEdge)}
           rotationDegrees={-4}
         />
       }>

@@ -1,11 +1,12 @@
+import {StyleSheet} from 'react-native';
 import {
   buildWeekTally,
   describeWeekTally,
 } from '../../../lib/Helpers/tallyHelper';
 import {useToday} from '../../../lib/Hooks/useToday';
 import AppText from '../../Controls/AppText';
+import WeekTally from '../../Controls/WeekTally';
 import StreakCounter from './StreakCounter';
-import WeekTally from './WeekTally';
 
 interface Props {
   streak: number;
@@ -18,7 +19,7 @@ export default function StreakOutcome({streak, postDate}: Props) {
   return (
     <>
       <StreakCounter streak={streak} />
-      <WeekTally marks={marks} />
+      <WeekTally marks={marks} style={styles.tally} />
       {today && (
         <AppText color="onBannerSecondary" align="center">
           {describeWeekTally(marks, postDate, today.localDate)}
@@ -27,3 +28,7 @@ export default function StreakOutcome({streak, postDate}: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  tally: {width: 140, height: 76},
+});

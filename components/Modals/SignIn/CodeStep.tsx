@@ -7,11 +7,11 @@ import {CODE_LENGTH} from '../../../lib/Helpers/signInHelper';
 import {useVerifyCode} from '../../../lib/Hooks/useSignIn';
 import AppText from '../../Controls/AppText';
 import Button from '../../Controls/Button';
-import IconCircle from '../../Controls/IconCircle';
 import InlineError from '../../Controls/InlineError';
 import CodeInput from './CodeInput';
 import ResendCodeButton from './ResendCodeButton';
 import SignInLayout from './SignInLayout';
+import StepHeading from './StepHeading';
 
 interface Props {
   email: string;
@@ -42,15 +42,11 @@ export default function CodeStep({email, onBack}: Props) {
 
   return (
     <SignInLayout onBack={onBack}>
-      <IconCircle icon={faEnvelopeOpenText} size={60} />
-      <AppText role="heading" variant="title">
-        Check your email
-      </AppText>
-      <AppText color="textSecondary">
+      <StepHeading icon={faEnvelopeOpenText} title="Check your email">
         We sent a 6-digit code to{' '}
         <AppText style={styles.email}>{email}</AppText>. It works for 10
         minutes.
-      </AppText>
+      </StepHeading>
       <CodeInput
         code={code}
         isInvalid={hasErrorCode(error, 'code_not_valid')}

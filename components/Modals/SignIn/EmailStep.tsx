@@ -11,6 +11,7 @@ import {spacing} from '../../../styles/layout';
 import AppText from '../../Controls/AppText';
 import Button from '../../Controls/Button';
 import FormTextField from '../../Controls/FormTextField';
+import InlineError from '../../Controls/InlineError';
 import SamplePrints from '../../Controls/SamplePrints';
 import PolicyLinks from './PolicyLinks';
 import SignInLayout from './SignInLayout';
@@ -31,6 +32,7 @@ export default function EmailStep({initialEmail, onCodeSent}: Props) {
     Keyboard.dismiss();
     mutate(email, {onSuccess: () => onCodeSent(email)});
   });
+  const canRetry = isTransientError(error);
   const errorMessage = hasErrorCode(error, 'validation_failed')
     ? INVALID_EMAIL_MESSAGE
     : error && getErrorMessage(error);
@@ -52,7 +54,7 @@ export default function EmailStep({initialEmail, onCodeSent}: Props) {
         placeholder="you@example.com"
         requiredMessage="Enter your email address"
         validateText={getEmailError}
-        error={errorMessage}
+        error={canRetry ? null : errorMessage}
         autoCapitalize="none"
         autoComplete="email"
         autoCorrect={false}
@@ -61,8 +63,9 @@ export default function EmailStep({initialEmail, onCodeSent}: Props) {
         onChangeText={() => error && reset()}
         onSubmitEditing={submitEmail}
       />
+      <InlineError message={canRetry ? errorMessage : null} />
       <Button
-        label={isTransientError(error) ? 'Try again' : 'Send me a code'}
+        label={canRetry ? 'Try again' : 'Send me a code'}
         isLoading={isPending}
         onPress={submitEmail}
       />

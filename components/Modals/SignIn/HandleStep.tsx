@@ -9,14 +9,15 @@ import {TEXT_LIMITS} from '../../../lib/Helpers/textHelper';
 import {formatTimeZoneCity} from '../../../lib/Helpers/timeZoneHelper';
 import {useServices} from '../../../lib/Hooks/useServices';
 import {useChooseHandle} from '../../../lib/Hooks/useSignIn';
-import AppText from '../../Controls/AppText';
 import Button from '../../Controls/Button';
+import Field from '../../Controls/Field';
 import FormTextField from '../../Controls/FormTextField';
-import IconCircle from '../../Controls/IconCircle';
+import InlineError from '../../Controls/InlineError';
 import ListGroup from '../../Controls/ListGroup';
 import ListRow from '../../Controls/ListRow';
 import TimeZonePicker from '../../Controls/TimeZonePicker';
 import SignInLayout from './SignInLayout';
+import StepHeading from './StepHeading';
 
 interface Props {
   onChangeEmail(): void;
@@ -32,6 +33,8 @@ export default function HandleStep({onChangeEmail}: Props) {
   const {control, handleSubmit} = useForm({
     defaultValues: {handle: ''},
   });
+  const canRetry = isTransientError(error);
+  const errorMessage = error && getErrorMessage(error);
   const submitHandle = handleSubmit(({handle}) =>
     mutate({handle: handle.trim(), timeZone}),
   );
@@ -57,13 +60,10 @@ export default function HandleStep({onChangeEmail}: Props) {
   }
   return (
     <SignInLayout>
-      <IconCircle icon={faSignature} size={60} />
-      <AppText role="heading" variant="title">
-        Sign your work
-      </AppText>
-      <AppText color="textSecondary">
-        Your handle appears on your drawings and names your gallery.
-      </AppText>
+      <StepHeading icon={faSignature} title="Sign your work">
+        Your handle appears on your drawings and names your gallery. It can't be
+        changed later.
+      </StepHeading>
       <FormTextField
         control={control}
         name="handle"
@@ -72,7 +72,7 @@ export default function HandleStep({onChangeEmail}: Props) {
         characterLimit={TEXT_LIMITS.handle}
         requiredMessage="Choose a handle"
         validateText={getHandleError}
-        error={error && getErrorMessage(error)}
+        error={canRetry ? null : errorMessage}
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus
@@ -80,17 +80,19 @@ export default function HandleStep({onChangeEmail}: Props) {
         onChangeText={() => error && reset()}
         onSubmitEditing={submitHandle}
       />
-      <ListGroup>
-        <ListRow
-          icon={faEarthEurope}
-          label="Time zone"
-          description="Your day ends at its midnight"
-          value={formatTimeZoneCity(timeZone)}
-          onPress={() => setIsPickingZone(true)}
-        />
-      </ListGroup>
+      <Field label="Your day ends at midnight in">
+        <ListGroup>
+          <ListRow
+            icon={faEarthEurope}
+            label="Time zone"
+            value={formatTimeZoneCity(timeZone)}
+            onPress={() => setIsPickingZone(true)}
+          />
+        </ListGroup>
+      </Field>
+      <InlineError message={canRetry ? errorMessage : null} />
       <Button
-        label={isTransientError(error) ? 'Try again' : 'Start drawing'}
+        label={canRetry ? 'Try again' : 'Start drawing'}
         isLoading={isPending}
         onPress={submitHandle}
       />

@@ -2,7 +2,6 @@ import {StyleSheet} from 'react-native';
 import {useCountdown} from '../../../lib/Hooks/useCountdown';
 import {useServices} from '../../../lib/Hooks/useServices';
 import {useRequestCode} from '../../../lib/Hooks/useSignIn';
-import {spacing} from '../../../styles/layout';
 import AppText from '../../Controls/AppText';
 import Button from '../../Controls/Button';
 
@@ -45,5 +44,5 @@ export default function ResendCodeButton({email, onSent}: Props) {
 }
 
 const styles = StyleSheet.create({
-  countdown: {paddingVertical: spacing.small, fontVariant: ['tabular-nums']},
+  countdown: {paddingVertical: 14, fontVariant: ['tabular-nums']},
 });

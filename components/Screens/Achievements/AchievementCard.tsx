@@ -4,6 +4,7 @@ import {
   formatAchievementProgress,
   formatEarnedDate,
 } from '../../../lib/Helpers/achievementHelper';
+import {useIsLargeText} from '../../../lib/Hooks/useIsLargeText';
 import {useViewerZone} from '../../../lib/Hooks/useLocalDate';
 import {spacing} from '../../../styles/layout';
 import type {AchievementProgress} from '../../../types/ApiSchema';
@@ -19,6 +20,7 @@ interface Props {
 
 export default function AchievementCard({achievement}: Props) {
   const zone = useViewerZone();
+  const isLargeText = useIsLargeText();
   const {code, name, description, earnedAt, progress, target} = achievement;
   const isEarned = earnedAt !== null;
   const progressText = formatAchievementProgress(achievement);
@@ -41,7 +43,7 @@ export default function AchievementCard({achievement}: Props) {
           ? `${name}, earned ${statusText}`
           : `${name}, locked: ${progressText ?? description}`
       }
-      style={styles.card}>
+      style={[styles.card, isLargeText && styles.fullWidth]}>
       <AchievementBadge code={code} isEarned={isEarned} size={76} />
       <View style={styles.text}>
         <AppText variant="label" align="center">
@@ -72,6 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gap,
     paddingVertical: 20,
   },
+  fullWidth: {flexBasis: '100%'},
   text: {alignSelf: 'stretch', gap: 2},
   status: {
     flexDirection: 'row',

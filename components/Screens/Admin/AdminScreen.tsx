@@ -41,6 +41,7 @@ export default function AdminScreen() {
               ]}
               value={sectionName}
               onChange={setSectionName}
+              variant="stretched"
             />
           </View>
         </>

@@ -4,9 +4,9 @@ import type {ChallengeFilter} from '../../../lib/Helpers/challengeHelper';
 import {useChallenges} from '../../../lib/Hooks/useChallenges';
 import {spacing} from '../../../styles/layout';
 import PagedList from '../../Controls/PagedList';
-import SkeletonStack from '../../Controls/SkeletonStack';
 import ToggleGroup from '../../Controls/ToggleGroup';
 import ChallengeCard from './ChallengeCard';
+import ChallengeListSkeleton from './ChallengeListSkeleton';
 import EmptyChallengeList from './EmptyChallengeList';
 
 const FILTER_OPTIONS = [
@@ -26,7 +26,7 @@ export default function ChallengeList() {
           options={FILTER_OPTIONS}
           value={filter}
           onChange={setFilter}
-          isStretched
+          variant="stretched"
         />
       </View>
       <PagedList
@@ -37,7 +37,7 @@ export default function ChallengeList() {
         renderItem={({item}) => (
           <ChallengeCard key={item.id} challenge={item} />
         )}
-        skeleton={<SkeletonStack heights={[172, 172, 172]} />}
+        skeleton={<ChallengeListSkeleton />}
         emptyState={
           <EmptyChallengeList
             filter={filter}

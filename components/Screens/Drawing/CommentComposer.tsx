@@ -8,6 +8,7 @@ import {useIsOffline} from '../../../lib/Hooks/useIsOffline';
 import {useViewer} from '../../../lib/Hooks/useViewer';
 import {MIN_TOUCH_SIZE, spacing} from '../../../styles/layout';
 import {createThemedStyles, useColors} from '../../../styles/theme';
+import {DEFAULT_MAX_FONT_SCALE} from '../../../styles/typography';
 import AppText from '../../Controls/AppText';
 import Button from '../../Controls/Button';
 import IconButton from '../../Controls/IconButton';
@@ -68,7 +69,7 @@ export default function CommentComposer({inputRef, onSend}: Props) {
           // A member who is typing when the connection drops keeps the keyboard.
           readOnly={isOffline && draft.text === ''}
           multiline
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}
           style={styles.input}
         />
         <IconButton

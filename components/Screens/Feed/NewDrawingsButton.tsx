@@ -3,7 +3,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import Animated, {FadeInUp} from 'react-native-reanimated';
 import {useAnnouncement} from '../../../lib/Hooks/useAnnouncement';
-import {radius, spacing} from '../../../styles/layout';
+import {BOX_SHADOW, radius, spacing} from '../../../styles/layout';
 import Button from '../../Controls/Button';
 
 const LABEL = 'New drawings';
@@ -34,6 +34,6 @@ const styles = StyleSheet.create({
   button: {
     paddingHorizontal: 18,
     borderRadius: radius.pill,
-    boxShadow: '0 4px 14px rgba(2, 6, 23, 0.25)',
+    boxShadow: BOX_SHADOW,
   },
 });

@@ -14,12 +14,12 @@ const BENEFITS = [
   {
     icon: faImages,
     label: 'Month by month',
-    description: 'Look back and see how far you have come.',
+    description: "See how far you've come.",
   },
   {
     icon: faTrophy,
     label: 'Stats and achievements',
-    description: 'Your streaks, finished months and likes.',
+    description: 'Your streaks, months and likes.',
   },
   {
     icon: faLink,

@@ -1,53 +1,23 @@
-import {StyleSheet, View} from 'react-native';
-import type {ColorName} from '../../../styles/colors';
+import {StyleSheet} from 'react-native';
 import {spacing} from '../../../styles/layout';
 import type {TodayResponse} from '../../../types/ApiSchema';
-import AppText from '../../Controls/AppText';
 import Card from '../../Controls/Card';
-import ProgressBar from '../../Controls/ProgressBar';
-
-interface MeterProps {
-  label: string;
-  value: number;
-  total: number;
-  color: ColorName;
-}
+import ProgressMeter from './ProgressMeter';
 
 interface Props {
   today: TodayResponse;
 }
 
-function Meter({label, value, total, color}: MeterProps) {
-  return (
-    <View style={styles.meter}>
-      <AppText variant="secondary" color="textSecondary" style={styles.label}>
-        {label}
-      </AppText>
-      <AppText variant="heading" style={styles.count}>
-        {value}
-        {value > total ? (
-          <AppText
-            variant="secondary"
-            color="textSecondary">{` · goal ${total}`}</AppText>
-        ) : (
-          ` of ${total}`
-        )}
-      </AppText>
-      <ProgressBar label={label} value={value} total={total} color={color} />
-    </View>
-  );
-}
-
 export default function MonthProgressCard({today}: Props) {
   return (
     <Card style={styles.card}>
-      <Meter
+      <ProgressMeter
         label="Weekdays so far"
         value={today.postedWeekdayCount}
         total={today.elapsedWeekdayCount}
         color="successText"
       />
-      <Meter
+      <ProgressMeter
         label="Drawings this month"
         value={today.monthPostCount}
         total={today.monthWeekdayCount}
@@ -58,8 +28,5 @@ export default function MonthProgressCard({today}: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', gap: spacing.gutter},
-  meter: {flex: 1},
-  label: {flexGrow: 1},
-  count: {marginBottom: 6},
+  card: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gutter},
 });

@@ -1,5 +1,7 @@
 import {faFire} from '@fortawesome/free-solid-svg-icons/faFire';
 import {View} from 'react-native';
+import {listWeekMarks} from '../../../lib/Helpers/tallyHelper';
+import {useIsLargeText} from '../../../lib/Hooks/useIsLargeText';
 import {useQueuedThemeDates} from '../../../lib/Hooks/useQueuedUploads';
 import {spacing} from '../../../styles/layout';
 import {createThemedStyles} from '../../../styles/theme';
@@ -7,6 +9,7 @@ import type {TodayResponse} from '../../../types/ApiSchema';
 import AppText from '../../Controls/AppText';
 import Card from '../../Controls/Card';
 import Icon from '../../Controls/Icon';
+import WeekTally from '../../Controls/WeekTally';
 import OpenDayPrompt from './OpenDayPrompt';
 import PostedDayNote from './PostedDayNote';
 
@@ -16,6 +19,7 @@ interface Props {
 
 export default function StreakCard({today}: Props) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const isQueued = useQueuedThemeDates().includes(today.localDate);
   const {currentStreak, bestStreak, hasPostedToday} = today;
   return (
@@ -30,10 +34,7 @@ export default function StreakCard({today}: Props) {
           size={42}
           color={currentStreak > 0 ? 'streak' : 'onBannerMuted'}
         />
-        <AppText
-          variant="streakNumber"
-          color="onBanner"
-          maxFontSizeMultiplier={1.3}>
+        <AppText variant="streakNumber" color="onBanner">
           {currentStreak}
         </AppText>
         <View>
@@ -44,6 +45,12 @@ export default function StreakCard({today}: Props) {
             Best {bestStreak}
           </AppText>
         </View>
+        {!isLargeText && (
+          <WeekTally
+            marks={listWeekMarks(today.localDate, today.recentPostDates)}
+            style={styles.tally}
+          />
+        )}
       </View>
       {hasPostedToday && (
         <PostedDayNote localDate={today.localDate} style={styles.footer} />
@@ -62,6 +69,14 @@ const useStyles = createThemedStyles(colors => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.gap,
+  },
+  // It shrinks to the width that the streak leaves.
+  tally: {
+    flex: 1,
+    maxWidth: 92,
+    height: 50,
+    marginLeft: 'auto',
+    marginRight: -spacing.small,
   },
   footer: {
     paddingTop: spacing.gap,

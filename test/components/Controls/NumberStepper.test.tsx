@@ -12,6 +12,7 @@ test.each([
   renderScreen(
     <NumberStepper
       label="Target"
+      description="1 to 10 drawings"
       value={value}
       minimum={1}
       maximum={10}

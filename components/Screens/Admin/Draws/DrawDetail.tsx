@@ -1,6 +1,6 @@
 import {faGift} from '@fortawesome/free-solid-svg-icons/faGift';
 import {faShuffle} from '@fortawesome/free-solid-svg-icons/faShuffle';
-import {type ReactNode, useState} from 'react';
+import {useState, type ReactNode} from 'react';
 import {formatDate} from '../../../../lib/Helpers/dateHelper';
 import {
   canRunDraw,
@@ -15,8 +15,6 @@ import type {PrizeDrawResponse} from '../../../../types/ApiSchema';
 import Button from '../../../Controls/Button';
 import Callout from '../../../Controls/Callout';
 import InlineError from '../../../Controls/InlineError';
-import ListGroup from '../../../Controls/ListGroup';
-import ListRow from '../../../Controls/ListRow';
 import NumberStepper from '../../../Controls/NumberStepper';
 import PrizeDrawBanner from '../../../Controls/PrizeDrawBanner';
 import Screen from '../../../Controls/Screen';
@@ -74,27 +72,20 @@ export default function DrawDetail({draw, header, children}: Props) {
           title={formatDate(draw.month, 'monthYear')}
           message={summary}
         />
+        {canRunDraw(draw) && (
+          <NumberStepper
+            label="Winners"
+            description="Picked at random, once"
+            value={winnerCountText}
+            minimum={1}
+            maximum={draw.eligibleCount}
+            onChange={setWinnerCountText}
+          />
+        )}
         {draw.state === 'drawn' ? (
           <WinnerList draw={draw} />
         ) : (
           <EligibleMemberList draw={draw} />
-        )}
-        {canRunDraw(draw) && (
-          <ListGroup>
-            <ListRow
-              label="Winners"
-              description="Picked at random, once"
-              trailing={
-                <NumberStepper
-                  label="Winners"
-                  value={winnerCountText}
-                  minimum={1}
-                  maximum={draw.eligibleCount}
-                  onChange={setWinnerCountText}
-                />
-              }
-            />
-          </ListGroup>
         )}
         {draw.prizeDescription ? (
           <Callout

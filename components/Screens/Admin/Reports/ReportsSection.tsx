@@ -1,6 +1,6 @@
 import {faClockRotateLeft} from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 import {faUserCheck} from '@fortawesome/free-solid-svg-icons/faUserCheck';
-import {type ReactNode, useState} from 'react';
+import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../../../styles/layout';
 import EmptyState from '../../../Controls/EmptyState';
@@ -30,7 +30,7 @@ export default function ReportsSection({header}: Props) {
           options={FILTERS}
           value={filter}
           onChange={setFilter}
-          isStretched
+          variant="underlined"
         />
       </View>
       {filter === 'open' && <ReportQueue />}
@@ -63,5 +63,9 @@ export default function ReportsSection({header}: Props) {
 }
 
 const styles = StyleSheet.create({
-  filters: {paddingHorizontal: spacing.gutter, paddingBottom: spacing.gap},
+  filters: {
+    marginTop: -spacing.small,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.gap,
+  },
 });

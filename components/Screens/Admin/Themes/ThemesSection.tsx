@@ -5,7 +5,10 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {formatDate, getMonth} from '../../../../lib/Helpers/dateHelper';
-import {listMonthsNeedingTheme} from '../../../../lib/Helpers/themeScheduleHelper';
+import {
+  describeIdeasAndPrize,
+  listMonthsNeedingTheme,
+} from '../../../../lib/Helpers/themeScheduleHelper';
 import {useAdminRefresh} from '../../../../lib/Hooks/useAdminRefresh';
 import {useAdminThemes} from '../../../../lib/Hooks/useAdminThemes';
 import {useLocalDate} from '../../../../lib/Hooks/useLocalDate';
@@ -16,7 +19,7 @@ import EmptyState from '../../../Controls/EmptyState';
 import PagedList from '../../../Controls/PagedList';
 import Screen from '../../../Controls/Screen';
 import SkeletonStack from '../../../Controls/SkeletonStack';
-import AdminThemeCard from './AdminThemeCard';
+import ThemeCard from '../../../Controls/ThemeCard';
 
 interface Props {
   header: ReactNode;
@@ -57,10 +60,18 @@ export default function ThemesSection({header}: Props) {
         onRefresh={useAdminRefresh()}
         keyExtractor={theme => theme.id}
         renderItem={({item}) => (
-          <AdminThemeCard theme={item} currentMonth={currentMonth} />
+          <ThemeCard
+            key={item.id}
+            theme={item}
+            description={describeIdeasAndPrize(item)}
+            accessibilityHint="Edits the theme"
+            onPress={() =>
+              navigation.navigate('ThemeForm', {month: item.month})
+            }
+          />
         )}
         ListHeaderComponent={<View>{warnings}</View>}
-        skeleton={<SkeletonStack heights={[104, 104, 104]} />}
+        skeleton={<SkeletonStack heights={[120, 120, 120]} />}
         emptyState={
           <EmptyState
             icon={faPalette}

@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {View} from 'react-native';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
 import Animated, {
   useAnimatedProps,
   useSharedValue,
@@ -7,8 +7,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import Svg, {G, Path} from 'react-native-svg';
-import {type TallyMark, WEEKDAY_COUNT} from '../../../lib/Helpers/tallyHelper';
-import {useColors} from '../../../styles/theme';
+import {WEEKDAY_COUNT, type TallyMark} from '../../lib/Helpers/tallyHelper';
+import {useColors} from '../../styles/theme';
 
 // Monday to Thursday stand upright, Friday crosses them, and a weekend day is a plus sign.
 const DAY_PATHS = [
@@ -30,10 +30,12 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 interface Props {
   /** Monday to Sunday. */
   marks: TallyMark[];
+  /** Gives the frame its size. The strokes scale to fit. */
+  style: StyleProp<ViewStyle>;
 }
 
 /** The week as tally strokes. The new one draws itself. */
-export default function WeekTally({marks}: Props) {
+export default function WeekTally({marks, style}: Props) {
   const colors = useColors();
   const progress = useSharedValue(0);
   const newStrokeProps = useAnimatedProps(() => ({
@@ -52,8 +54,8 @@ export default function WeekTally({marks}: Props) {
     DAY_PATHS.filter((_, index) => marks[index] === mark).join('');
 
   return (
-    <View aria-hidden>
-      <Svg width={140} height={76} viewBox="0 0 140 76">
+    <View aria-hidden style={style}>
+      <Svg width="100%" height="100%" viewBox="0 0 140 76">
         <G fill="none" strokeLinecap="round" strokeWidth={6.5}>
           <Path
             d={DAY_PATHS.slice(0, WEEKDAY_COUNT).join('')}
@@ -62,12 +64,14 @@ export default function WeekTally({marks}: Props) {
           {marks.includes('posted') && (
             <Path d={joinPaths('posted')} stroke={colors.onBanner} />
           )}
-          <AnimatedPath
-            d={joinPaths('new')}
-            stroke={colors.streak}
-            strokeDasharray={DASH_LENGTH}
-            animatedProps={newStrokeProps}
-          />
+          {marks.includes('new') && (
+            <AnimatedPath
+              d={joinPaths('new')}
+              stroke={colors.streak}
+              strokeDasharray={DASH_LENGTH}
+              animatedProps={newStrokeProps}
+            />
+          )}
         </G>
       </Svg>
     </View>

@@ -1,4 +1,5 @@
 import {faMagnifyingGlassPlus} from '@fortawesome/free-solid-svg-icons/faMagnifyingGlassPlus';
+import {useNavigation} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {scheduleOnRN} from 'react-native-worklets';
@@ -8,22 +9,21 @@ import {
   type Size,
   type SwipeDirection,
 } from 'react-native-zoom-toolkit';
-import {useDrawing} from '../../lib/Hooks/useDrawing';
-import type {RootScreenProps} from '../../types/Navigation';
-import DrawingFallback from '../Controls/DrawingFallback';
-import FullArtwork from '../Controls/FullArtwork';
-import IconButton from '../Controls/IconButton';
-import Screen from '../Controls/Screen';
-import ScreenHeader from '../Controls/ScreenHeader';
+import type {DrawingResponse} from '../../../types/ApiSchema';
+import FullArtwork from '../../Controls/FullArtwork';
+import IconButton from '../../Controls/IconButton';
+import Screen from '../../Controls/Screen';
+import ScreenHeader from '../../Controls/ScreenHeader';
 
 const MAX_SCALE = 4;
 
+interface Props {
+  drawing: DrawingResponse;
+}
+
 /** The image alone, with pinch, double-tap and pan gestures. */
-export default function ImageViewerModal({
-  navigation,
-  route,
-}: RootScreenProps<'ImageViewer'>) {
-  const query = useDrawing(route.params.drawingId);
+export default function ImageViewer({drawing}: Props) {
+  const navigation = useNavigation();
   const zoomRef = useRef<ResumableZoomRefType>(null);
   const [frameSize, setFrameSize] = useState<Size<number>>();
 
@@ -50,15 +50,12 @@ export default function ImageViewerModal({
     }
   }
 
-  if (!query.drawing) {
-    return <DrawingFallback query={query} />;
-  }
   return (
     <Screen
       header={
         <ScreenHeader
           isModal
-          title={query.drawing.title}
+          title={drawing.title}
           trailing={
             <IconButton
               icon={faMagnifyingGlassPlus}
@@ -77,7 +74,7 @@ export default function ImageViewerModal({
             maxScale={MAX_SCALE}
             extendGestures
             onSwipe={handleSwipe}>
-            <FullArtwork drawing={query.drawing} frameSize={frameSize} />
+            <FullArtwork drawing={drawing} frameSize={frameSize} />
           </ResumableZoom>
         )}
       </View>
