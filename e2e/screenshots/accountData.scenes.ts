@@ -1,8 +1,7 @@
 import {captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
+import {LONGEST_HANDLE} from '../support/longestTexts';
 import {openSettings} from '../support/settingsSteps';
-
-const LONGEST_HANDLE = 'W'.repeat(20);
 
 test.use({isSeeded: false});
 

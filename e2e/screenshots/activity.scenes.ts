@@ -1,7 +1,9 @@
-import {ADMIN_EMAIL, MEMBER_EMAIL} from '../support/ApiDriver';
+import {drawEveryEligibleMember} from '../support/adminSteps';
+import {MEMBER_EMAIL} from '../support/ApiDriver';
 import {captureScreen} from '../support/captureScreen';
 import {createComment, removeContent} from '../support/communitySteps';
 import {test} from '../support/fixtures';
+import {LONGEST_HANDLE} from '../support/longestTexts';
 
 const link = 'sketchtally://activity';
 
@@ -12,14 +14,11 @@ test('activity', async ({api, app, page}) => {
   await captureScreen(page, 'activity');
 
   const drawing = await api.postDrawing(account, {title: 'W'.repeat(60)});
-  const commenter = await api.createMember('W'.repeat(20));
+  const commenter = await api.createMember(LONGEST_HANDLE);
   await createComment(api, commenter, drawing, 'So lovely. '.repeat(45));
   const ownComment = await createComment(api, account, drawing, 'For sale!');
   await removeContent(api, 'comment', ownComment.id);
-  await api.sendRequest('POST', '/admin/draws', {
-    account: await api.signIn(ADMIN_EMAIL),
-    body: {month: '2026-12', winnerCount: 5},
-  });
+  await drawEveryEligibleMember(api);
   await app.getButton(/You won/).waitFor();
   await app.setOffline(true);
   await captureScreen(page, 'activity-offline-longest-texts');

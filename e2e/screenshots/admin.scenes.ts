@@ -8,9 +8,11 @@ import {ADMIN_EMAIL, MEMBER_EMAIL} from '../support/ApiDriver';
 import {captureScreen} from '../support/captureScreen';
 import {createComment, launchAtDrawing} from '../support/communitySteps';
 import {test} from '../support/fixtures';
-
-const LONG_TEXT =
-  'Wildflower meadows and whatever grows on a windowsill. '.repeat(10);
+import {
+  buildLongestText,
+  LONGEST_HANDLE,
+  setLongestThemeTexts,
+} from '../support/longestTexts';
 
 test('report form', async ({api, app, page}) => {
   const {items} = await api.sendRequest('GET', '/users/gesso/drawings');
@@ -49,6 +51,9 @@ test('reports', async ({api, app, page}) => {
   await app.getText('Reports · 2').waitFor();
   await app.selectToggle('Resolved');
   await captureScreen(page, 'admin-reports-resolved');
+
+  await app.selectToggle('Suspended');
+  await captureScreen(page, 'admin-reports-suspended');
 });
 
 test('draws', async ({api, app, page}) => {
@@ -97,27 +102,20 @@ test('prize draw and win', async ({api, app, page}) => {
 
 test('the longest texts', async ({api, app, page}) => {
   const account = await api.signIn(ADMIN_EMAIL);
-  const theme = await api.sendRequest('GET', '/themes/2027-01');
-  await api.sendRequest('PATCH', `/admin/themes/${theme.id}`, {
-    account,
-    body: {
-      title: LONG_TEXT.slice(0, 60),
-      prizeDescription: LONG_TEXT.slice(0, 200),
-    },
-  });
-  const author = await api.createMember('W'.repeat(20));
+  await setLongestThemeTexts(api);
+  const author = await api.createMember(LONGEST_HANDLE);
   const comment = await createComment(
     api,
     author,
     await api.postDrawing(author),
-    LONG_TEXT.slice(0, 500),
+    buildLongestText('comment'),
   );
   const report = await api.sendRequest('POST', '/reports', {
     account,
     body: {
       targetType: 'comment',
       targetId: comment.id,
-      reason: LONG_TEXT.slice(0, 200),
+      reason: buildLongestText('reportReason'),
     },
   });
   await api.sendRequest('PATCH', `/admin/reports/${report.id}`, {

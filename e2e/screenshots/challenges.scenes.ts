@@ -1,6 +1,7 @@
 import {MEMBER_EMAIL} from '../support/ApiDriver';
 import {captureScreen} from '../support/captureScreen';
 import {
+  chooseChallengeOption,
   createChallenge,
   openChallenge,
   openChallengesTab,
@@ -20,6 +21,16 @@ test('challenges in progress', async ({api, app, page}) => {
 
   await app.pressButton('Challenge options');
   await captureScreen(page, 'challenge-menu');
+
+  await app.pressButton('Edit challenge');
+  await captureScreen(page, 'challenge-edit');
+
+  await app.pressButton('Close');
+  await chooseChallengeOption(app, 'Pause');
+  await app.getButton('Resume').waitFor();
+  await app.setOffline(true);
+  await app.pressButton('Resume');
+  await captureScreen(page, 'challenge-paused-error-toast');
 });
 
 test('completed challenge', async ({api, app, page}) => {

@@ -6,6 +6,7 @@ import {
   removeContent,
 } from '../support/communitySteps';
 import {test} from '../support/fixtures';
+import {buildLongestText, LONGEST_HANDLE} from '../support/longestTexts';
 
 const COMMENTS_BY_EMAIL = {
   'bluewash@example.com': 'nice lines',
@@ -38,13 +39,10 @@ test('drawing of another member', async ({api, app, page}) => {
 });
 
 test('own drawing with the longest texts', async ({api, app, page}) => {
-  const artist = await api.createMember('W'.repeat(20));
-  const longText = 'Layer upon layer of very thin paint. '
-    .repeat(14)
-    .slice(0, 500);
+  const artist = await api.createMember(LONGEST_HANDLE);
   const drawing = await api.postDrawing(artist, {
     title: 'W'.repeat(60),
-    caption: longText,
+    caption: buildLongestText('caption'),
   });
   await createComment(api, artist, drawing, 'W'.repeat(60));
   await launchAtDrawing(app, drawing, artist);
@@ -53,7 +51,7 @@ test('own drawing with the longest texts', async ({api, app, page}) => {
   await captureScreen(page, 'drawing-edit');
 
   await app.pressButton('Close');
-  await app.getField('Comment').fill(`${longText}!!`);
+  await app.getField('Comment').fill(`${buildLongestText('comment')}!!`);
   await page.mouse.move(150, 250);
   await page.mouse.wheel(0, 2000);
   await captureScreen(page, 'drawing-longest-texts');

@@ -1,6 +1,7 @@
-import {ADMIN_EMAIL, MEMBER_EMAIL} from '../support/ApiDriver';
+import {MEMBER_EMAIL} from '../support/ApiDriver';
 import {captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
+import {LONGEST_HANDLE, setLongestThemeTexts} from '../support/longestTexts';
 
 test('feed and past themes', async ({api, app, page}) => {
   await app.launchApp({account: await api.signIn(MEMBER_EMAIL)});
@@ -36,16 +37,8 @@ test('feed without a response', async ({api, app, page}) => {
 });
 
 test('feed with the longest texts', async ({api, app, page}) => {
-  const theme = await api.sendRequest('GET', '/themes/2027-01');
-  await api.sendRequest('PATCH', `/admin/themes/${theme.id}`, {
-    account: await api.signIn(ADMIN_EMAIL),
-    body: {
-      title: 'Wildflower meadows '.repeat(4).slice(0, 60),
-      prompt: 'Whatever is growing on your windowsill. '.repeat(5),
-      dailyIdeas: Array(31).fill('Mushrooms, moss '.repeat(5)),
-    },
-  });
-  const account = await api.createMember('W'.repeat(20));
+  await setLongestThemeTexts(api);
+  const account = await api.createMember(LONGEST_HANDLE);
   await api.postDrawing(account, {image: 'tulips'});
   await app.launchApp({account});
   await captureScreen(page, 'feed-longest-texts');

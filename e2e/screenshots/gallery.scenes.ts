@@ -6,11 +6,8 @@ import {
   launchAtGallery,
   launchAtOwnGallery,
 } from '../support/gallerySteps';
+import {buildLongestText, LONGEST_HANDLE} from '../support/longestTexts';
 import {selectImage} from '../support/postingSteps';
-
-const LONGEST_BIO = 'Ink and watercolour before work, mostly. '
-  .repeat(4)
-  .slice(0, 160);
 
 test('own gallery', async ({api, app, page}) => {
   await launchAtOwnGallery(app, await api.signIn(MEMBER_EMAIL));
@@ -21,7 +18,7 @@ test('own gallery', async ({api, app, page}) => {
 
   await app.pressButton('Change photo');
   await selectImage(app);
-  await app.getField('Bio').fill(LONGEST_BIO);
+  await app.getField('Bio').fill(buildLongestText('bio'));
   await app.setOffline(true);
   await app.pressButton('Save');
   await captureScreen(page, 'edit-profile-offline');
@@ -35,7 +32,7 @@ test('achievements', async ({api, app, page}) => {
 
 test('blocked members', async ({api, app, page}) => {
   const account = await api.signIn(MEMBER_EMAIL);
-  const {profile} = await api.createMember('W'.repeat(20));
+  const {profile} = await api.createMember(LONGEST_HANDLE);
   const handles = [profile.handle, 'gesso'];
   for (const handle of handles) {
     await api.sendRequest('PUT', `/users/${handle}/block`, {account});
@@ -55,10 +52,10 @@ test("a new member's gallery with the longest texts", async ({
   app,
   page,
 }) => {
-  const account = await api.createMember('W'.repeat(20));
+  const account = await api.createMember(LONGEST_HANDLE);
   await api.sendRequest('PATCH', '/me', {
     account,
-    body: {bio: LONGEST_BIO},
+    body: {bio: buildLongestText('bio')},
   });
   await launchAtOwnGallery(app, account);
   await captureScreen(page, 'gallery-empty');

@@ -1,5 +1,6 @@
 import type {ApiDriver} from '../support/ApiDriver';
 import {captureScreen} from '../support/captureScreen';
+import {createChallenge} from '../support/challengeSteps';
 import {test} from '../support/fixtures';
 import {writeTransparentLineArt} from '../support/imageFiles';
 import {selectImage, submitDrawing} from '../support/postingSteps';
@@ -7,8 +8,7 @@ import {selectImage, submitDrawing} from '../support/postingSteps';
 async function createMemberWithChallenges(api: ApiDriver, names: string[]) {
   const account = await api.createMember('newcomer');
   for (const name of names) {
-    const body = {name, type: 'count', target: 100};
-    await api.sendRequest('POST', '/challenges', {account, body});
+    await createChallenge(api, account, {name, target: 100});
   }
   return account;
 }
@@ -28,6 +28,10 @@ test('post drawing', async ({api, app, page}) => {
   await app.getField('Title').fill('After the rain');
   await app.getField('Caption').fill('Fineliner and a very wet brush.');
   await captureScreen(page, 'post-filled');
+
+  await app.pressButton('Close');
+  await captureScreen(page, 'post-discard-confirmation');
+  await app.pressButton('Keep editing');
 
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Network.enable');
@@ -82,4 +86,7 @@ test('upload queue', async ({api, app, page}) => {
   await app.pressButton('Retry');
   await app.getButton('Edit').waitFor();
   await captureScreen(page, 'queue-refused');
+
+  await app.pressButton('Options for this upload');
+  await captureScreen(page, 'queue-menu');
 });

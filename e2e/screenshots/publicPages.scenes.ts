@@ -1,7 +1,13 @@
 import type {Page} from '@playwright/test';
-import {ADMIN_EMAIL, MEMBER_EMAIL} from '../support/ApiDriver';
+import {MEMBER_EMAIL} from '../support/ApiDriver';
 import {captureScreen} from '../support/captureScreen';
+import {createComment} from '../support/communitySteps';
 import {test} from '../support/fixtures';
+import {
+  buildLongestText,
+  LONGEST_HANDLE,
+  setLongestThemeTexts,
+} from '../support/longestTexts';
 
 async function capturePages(
   page: Page,
@@ -35,6 +41,11 @@ test('public pages', async ({api, page}) => {
   await page.keyboard.press('Enter');
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'web-deletion-code-refused');
+
+  await page.getByLabel('Code').fill(await api.getLastCode(MEMBER_EMAIL));
+  await page.keyboard.press('Enter');
+  await page.getByLabel('Code').waitFor({state: 'detached'});
+  await captureScreen(page, 'web-deletion-done');
 });
 
 test.describe('without sample data', () => {
@@ -50,27 +61,17 @@ test.describe('without sample data', () => {
 });
 
 test('public pages with the longest texts', async ({api, page}) => {
-  const buildText = (length: number) =>
-    ''.padEnd(length, 'Windowsill watercolour ');
-  const theme = await api.sendRequest('GET', '/themes/2027-01');
-  await api.sendRequest('PATCH', `/admin/themes/${theme.id}`, {
-    account: await api.signIn(ADMIN_EMAIL),
-    body: {
-      title: buildText(60),
-      prompt: buildText(200),
-      dailyIdeas: Array(31).fill(buildText(80)),
-    },
+  await setLongestThemeTexts(api);
+  const account = await api.createMember(LONGEST_HANDLE);
+  await api.sendRequest('PATCH', '/me', {
+    account,
+    body: {bio: buildLongestText('bio')},
   });
-  const account = await api.createMember('W'.repeat(20));
-  await api.sendRequest('PATCH', '/me', {account, body: {bio: buildText(160)}});
   const drawing = await api.postDrawing(account, {
     title: 'W'.repeat(60),
-    caption: buildText(500),
+    caption: buildLongestText('caption'),
   });
-  await api.sendRequest('POST', `/drawings/${drawing.id}/comments`, {
-    account,
-    body: {body: buildText(500)},
-  });
+  await createComment(api, account, drawing, buildLongestText('comment'));
 
   await capturePages(page, api.url, {
     'home-long': '/',

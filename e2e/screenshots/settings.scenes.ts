@@ -1,6 +1,7 @@
 import {ADMIN_EMAIL, MEMBER_EMAIL} from '../support/ApiDriver';
 import {captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
+import {LONGEST_HANDLE} from '../support/longestTexts';
 import {
   openSettings,
   setDeviceTimeZone,
@@ -27,7 +28,7 @@ test('settings of an admin, offline', async ({api, app, page}) => {
 
 test('offers and the longest texts', async ({api, app, page}) => {
   const account = await api.createMember(
-    'W'.repeat(20),
+    LONGEST_HANDLE,
     'America/Bahia_Banderas',
   );
   await api.postDrawing(account);

@@ -13,12 +13,18 @@ test('sign-in', async ({api, app, page}) => {
 
   await app.setOffline(false);
   await app.pressButton('Try again');
+  await app.getField('Code').waitFor();
+  await captureScreen(page, 'sign-in-code');
+
   await app.getField('Code').fill('482916');
   await app.getText('Code not valid').waitFor();
   await captureScreen(page, 'sign-in-code-refused');
 
   await app.getField('Code').fill(await api.getLastCode('new@example.com'));
+  await app.getField('Handle').waitFor();
+  await captureScreen(page, 'sign-in-handle');
+
   await app.getField('Handle').fill('moss_ink');
   await app.pressButton('Start drawing');
-  await captureScreen(page, 'sign-in-handle');
+  await captureScreen(page, 'sign-in-handle-taken');
 });

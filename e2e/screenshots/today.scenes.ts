@@ -1,8 +1,10 @@
-import {ADMIN_EMAIL, MEMBER_EMAIL} from '../support/ApiDriver';
+import {MEMBER_EMAIL} from '../support/ApiDriver';
 import {captureScreen} from '../support/captureScreen';
 import {createChallenge} from '../support/challengeSteps';
 import {test} from '../support/fixtures';
+import {setLongestThemeTexts} from '../support/longestTexts';
 import {submitDrawing} from '../support/postingSteps';
+import {setDeviceTimeZone} from '../support/settingsSteps';
 import {createMemberWithPosts, openToday} from '../support/todaySteps';
 
 async function capturePosted(app, name, options = {}) {
@@ -15,10 +17,7 @@ async function capturePosted(app, name, options = {}) {
 test('today with a running streak', async ({api, app, page}) => {
   const account = await api.signIn(MEMBER_EMAIL);
   await openToday(app, account);
-  await page.evaluate(
-    timeZone => window.preview.setDeviceTimeZone(timeZone),
-    account.profile.timeZone,
-  );
+  await setDeviceTimeZone(app, account.profile.timeZone);
   await captureScreen(page, 'today');
 
   await capturePosted(app, 'posted');
@@ -75,13 +74,7 @@ test('a new member posts with challenges', async ({api, app, page}) => {
 });
 
 test('today on a weekend, with the longest idea', async ({api, app, page}) => {
-  const theme = await api.sendRequest('GET', '/themes/2027-01');
-  const idea =
-    'The most overgrown corner of a garden that you remember from when you were small';
-  await api.sendRequest('PATCH', `/admin/themes/${theme.id}`, {
-    account: await api.signIn(ADMIN_EMAIL),
-    body: {dailyIdeas: Array(31).fill(idea)},
-  });
+  await setLongestThemeTexts(api);
   const {account} = await createMemberWithPosts(api, [
     '2027-01-21',
     '2027-01-22',

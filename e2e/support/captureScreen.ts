@@ -1,87 +1,40 @@
-import AxeBuilder from '@axe-core/playwright';
 import {expect, type Page} from '@playwright/test';
+import {findAxeViolations, findSmallTargets} from './accessibilityChecks';
+import {writeContactSheet} from './contactSheet';
 
-const VIEWPORTS = [
+const PHONE_VIEWPORTS = [
   {width: 390, height: 844},
   {width: 320, height: 568},
 ];
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 const LAYOUT_DELAY_MS = 400;
-const MIN_TOUCH_SIZE = 44;
-const AXE_RULES = [
-  'color-contrast',
-  'button-name',
-  'label',
-  'aria-command-name',
-  'aria-toggle-field-name',
-  'aria-progressbar-name',
-  'nested-interactive',
-];
-
-async function findAxeViolations(page: Page) {
-  const {violations} = await new AxeBuilder({page})
-    .include('#root')
-    .setLegacyMode()
-    .withRules(AXE_RULES)
-    .analyze();
-  return violations.flatMap(({id, nodes}) =>
-    nodes.map(node => `${id}: ${node.failureSummary} ${node.html.slice(-80)}`),
-  );
-}
-
-/** Seven calendar days share a phone's width, so their cells are exempt. */
-function findSmallTargets(page: Page) {
-  return page.getByRole('button').evaluateAll(
-    (buttons, minimumSize) =>
-      buttons
-        .filter(button => !button.closest('[data-testid=calendar]'))
-        .filter(
-          button =>
-            Math.min(button.offsetWidth, button.offsetHeight) < minimumSize,
-        )
-        .map(
-          button => `small target: ${button.ariaLabel ?? button.textContent}`,
-        ),
-    MIN_TOUCH_SIZE,
-  );
-}
-
-async function writeContactSheet(
-  page: Page,
-  name: string,
-  screenshots: Buffer[],
-) {
-  const sheet = await page.context().browser()!.newPage();
-  const images = screenshots.map(
-    image => `<img src="data:image/png;base64,${image.toString('base64')}">`,
-  );
-  await sheet.setContent(
-    `<main style="display:inline-flex;align-items:start;gap:12px;padding:12px;background:#94a3b8">${images.join('')}</main>`,
-  );
-  await sheet.locator('main').screenshot({path: `screenshots/${name}.png`});
-  await sheet.close();
-}
 
 /**
- * Writes screenshots/`name`.png, which shows the current screen in both sizes
- * and color schemes, and checks its contrast, labels and target sizes.
+ * Writes screenshots/`name`.png, which shows the current screen in each of
+ * `viewports` and both color schemes. Checks contrast and labels in the first
+ * viewport, and target sizes in the last.
  */
-export async function captureScreen(page: Page, name: string) {
+export async function captureScreen(
+  page: Page,
+  name: string,
+  viewports = PHONE_VIEWPORTS,
+) {
   const screenshots = [];
   const problems = [];
-  for (const viewport of VIEWPORTS) {
+  for (const viewport of viewports) {
     await page.setViewportSize(viewport);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({colorScheme});
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       screenshots.push(await page.screenshot());
-      const findProblems =
-        viewport === VIEWPORTS[0] ? findAxeViolations : findSmallTargets;
-      problems.push(...(await findProblems(page)));
+      if (viewport === viewports[0]) {
+        problems.push(...(await findAxeViolations(page)));
+      }
     }
   }
-  await page.setViewportSize(VIEWPORTS[0]);
+  problems.push(...(await findSmallTargets(page)));
+  await page.setViewportSize(viewports[0]);
   await page.emulateMedia({colorScheme: 'light'});
-  await writeContactSheet(page, name, screenshots);
+  await writeContactSheet(page, screenshots, {path: `screenshots/${name}.png`});
   expect.soft(problems, `accessibility of ${name}`).toEqual([]);
 }
