@@ -25,6 +25,8 @@ export const typography = StyleSheet.create({
   label: {fontSize: 14, lineHeight: 19, fontWeight: '600'},
   secondaryStrong: {fontSize: 13, lineHeight: 18, fontWeight: '600'},
   secondary: {fontSize: 13, lineHeight: 18},
+  smallStrong: {fontSize: 12, lineHeight: 16, fontWeight: '600'},
+  small: {fontSize: 12, lineHeight: 16},
   caption: {fontSize: 11, lineHeight: 14, fontWeight: '600'},
   overline: {
     fontSize: 11,

@@ -1,12 +1,13 @@
+import {useContext} from 'react';
 import {Text, type TextProps} from 'react-native';
 import type {ColorName} from '../../styles/colors';
 import {useColors} from '../../styles/theme';
 import {
-  DEFAULT_MAX_FONT_SCALE,
   maxFontScales,
   typography,
   type TextVariant,
 } from '../../styles/typography';
+import {MaxFontScaleContext} from './FontScaleLimit';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -22,9 +23,13 @@ export default function AppText({
   ...textProps
 }: Props) {
   const colors = useColors();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScales[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(
+        maxFontScale,
+        maxFontScales[variant] ?? Infinity,
+      )}
       style={[
         typography[variant],
         {color: colors[color], textAlign: align},

@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {formatCompactCount, formatQuantity} from '../../lib/Helpers/textHelper';
-import {spacing} from '../../styles/layout';
+import {MIN_TOUCH_SIZE, spacing} from '../../styles/layout';
 import type {DrawingResponse} from '../../types/ApiSchema';
 import AppText from './AppText';
 import Card from './Card';
@@ -39,13 +39,11 @@ function DrawingCard({drawing}: Props) {
         tabIndex={-1}
         onPress={openDrawing}
         style={styles.footer}>
-        <AppText
-          aria-hidden
-          variant="secondaryStrong"
-          numberOfLines={1}
-          style={styles.handle}>
-          {artist.handle}
-        </AppText>
+        <View aria-hidden style={styles.handle}>
+          <AppText variant="smallStrong" numberOfLines={1}>
+            {artist.handle}
+          </AppText>
+        </View>
         <View style={styles.counts}>
           <LikeButton drawing={drawing} />
           <View aria-hidden style={styles.comments}>
@@ -65,7 +63,7 @@ export default memo(DrawingCard);
 const styles = StyleSheet.create({
   card: {flexGrow: 1, margin: spacing.gap / 2, padding: 0},
   thumbnail: {aspectRatio: CARD_IMAGE_ASPECT_RATIO},
-  // On a narrow card or with large text, the counts wrap below the handle.
+  // On a narrow card, the counts wrap below the handle.
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -76,9 +74,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: 56,
-    paddingTop: 13,
-    marginBottom: -9,
-    fontSize: 12.5,
+    justifyContent: 'center',
+    height: MIN_TOUCH_SIZE,
+    marginBottom: -MIN_TOUCH_SIZE / 2,
   },
   counts: {
     flexDirection: 'row',

@@ -4,6 +4,7 @@ import {useIsOffline} from '../../lib/Hooks/useIsOffline';
 import {spacing} from '../../styles/layout';
 import {createThemedStyles} from '../../styles/theme';
 import AppText from './AppText';
+import FontScaleLimit from './FontScaleLimit';
 import Icon from './Icon';
 
 export default function OfflineBanner() {
@@ -12,15 +13,17 @@ export default function OfflineBanner() {
     return null;
   }
   return (
-    <View accessible role="status" style={styles.banner}>
-      <Icon icon={faPlugCircleXmark} size={14} color="warningText" />
-      <AppText variant="secondaryStrong" color="warningText">
-        Offline
-      </AppText>
-      <AppText variant="secondary" color="warningText">
-        Showing what was saved
-      </AppText>
-    </View>
+    <FontScaleLimit>
+      <View accessible role="status" style={styles.banner}>
+        <Icon icon={faPlugCircleXmark} size={14} color="warningText" />
+        <AppText variant="secondaryStrong" color="warningText">
+          Offline
+        </AppText>
+        <AppText variant="secondary" color="warningText">
+          Showing what was saved
+        </AppText>
+      </View>
+    </FontScaleLimit>
   );
 }
 

@@ -1,10 +1,10 @@
+import {useAnnouncement} from '../../lib/Hooks/useAnnouncement';
 import {useHardwareBack} from '../../lib/Hooks/useHardwareBack';
 import {
   IMAGE_SOURCE_BUTTONS,
   type ImageSelection,
 } from '../../lib/Hooks/useImageSelection';
-import {useServices} from '../../lib/Hooks/useServices';
-import {useAnnouncement} from '../../lib/Hooks/useAnnouncement';
+import {useOpenSystemSettings} from '../../lib/Hooks/useOpenSystemSettings';
 import Button from './Button';
 import EmptyState from './EmptyState';
 import Screen from './Screen';
@@ -34,17 +34,11 @@ interface Props {
 
 /** A whole screen. Closing it, or opening the phone's settings, returns to the form. */
 export default function PhotoAccessDenied({title, selection}: Props) {
-  const {adapters, dialogs} = useServices();
+  const openSettings = useOpenSystemSettings(selection.dismissDenial);
   const source = selection.deniedSource ?? 'library';
   const {heading, message, otherSource} = DENIAL_TEXTS[source];
   useHardwareBack(selection.dismissDenial);
   useAnnouncement(heading);
-
-  function openSettings(): void {
-    adapters.linking
-      .openSettings()
-      .then(selection.dismissDenial, dialogs.showError);
-  }
 
   return (
     <Screen

@@ -1,6 +1,6 @@
 import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
-import {type Tone, toneColors} from '../../styles/colors';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {toneColors, type Tone} from '../../styles/colors';
 import {radius, spacing} from '../../styles/layout';
 import {useColors} from '../../styles/theme';
 import AppText from './AppText';
@@ -20,7 +20,7 @@ export default function Pill({label, tone = 'info', icon, style}: Props) {
     <View style={[styles.pill, {backgroundColor: colors[fill]}, style]}>
       {icon && <Icon icon={icon} size={11} color={text} />}
       <AppText
-        variant="secondaryStrong"
+        variant="smallStrong"
         color={text}
         numberOfLines={1}
         style={styles.label}>
@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.tight,
     borderRadius: radius.pill,
   },
-  label: {flexShrink: 1, fontSize: 12, lineHeight: 16},
+  label: {flexShrink: 1},
 });

@@ -5,6 +5,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {MIN_TOUCH_SIZE, spacing} from '../../styles/layout';
 import AppText from './AppText';
+import FontScaleLimit from './FontScaleLimit';
 import IconButton from './IconButton';
 
 interface Props {
@@ -27,28 +28,29 @@ export default function ScreenHeader({
 }: Props) {
   const navigation = useNavigation();
   return (
-    <View style={styles.header}>
-      <IconButton
-        icon={isModal ? faXmark : faChevronLeft}
-        label={isModal ? 'Close' : 'Back'}
-        onPress={onBack ?? navigation.goBack}
-      />
-      <View style={styles.center}>
-        {title ? (
-          <AppText
-            role="heading"
-            variant="heading"
-            align="center"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}>
-            {title}
-          </AppText>
-        ) : (
-          children
-        )}
+    <FontScaleLimit>
+      <View style={styles.header}>
+        <IconButton
+          icon={isModal ? faXmark : faChevronLeft}
+          label={isModal ? 'Close' : 'Back'}
+          onPress={onBack ?? navigation.goBack}
+        />
+        <View style={styles.center}>
+          {title ? (
+            <AppText
+              role="heading"
+              variant="heading"
+              align="center"
+              numberOfLines={1}>
+              {title}
+            </AppText>
+          ) : (
+            children
+          )}
+        </View>
+        <View style={styles.trailing}>{trailing}</View>
       </View>
-      <View style={styles.trailing}>{trailing}</View>
-    </View>
+    </FontScaleLimit>
   );
 }
 

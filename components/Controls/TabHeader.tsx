@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../styles/layout';
 import AppText from './AppText';
+import FontScaleLimit from './FontScaleLimit';
 
 interface Props {
   title: string;
@@ -12,17 +13,15 @@ interface Props {
 /** The header of a tab's root screen. */
 export default function TabHeader({title, leading, trailing}: Props) {
   return (
-    <View style={styles.header}>
-      {leading}
-      <AppText
-        role="heading"
-        variant="title"
-        maxFontSizeMultiplier={1.3}
-        style={styles.title}>
-        {title}
-      </AppText>
-      {trailing}
-    </View>
+    <FontScaleLimit>
+      <View style={styles.header}>
+        {leading}
+        <AppText role="heading" variant="title" style={styles.title}>
+          {title}
+        </AppText>
+        {trailing}
+      </View>
+    </FontScaleLimit>
   );
 }
 
@@ -32,7 +31,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    columnGap: spacing.small,
+    gap: spacing.small,
     minHeight: 60,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.small,

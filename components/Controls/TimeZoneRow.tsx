@@ -1,5 +1,5 @@
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
-import {ActivityIndicator, View} from 'react-native';
+import {ActivityIndicator} from 'react-native';
 import {
   formatClockTime,
   formatTimeZoneCity,
@@ -7,6 +7,7 @@ import {
 import {describeTimeZone} from '../../lib/Helpers/timeZoneSearchHelper';
 import {createThemedStyles, useColors} from '../../styles/theme';
 import type {TimeZoneResponse} from '../../types/ApiSchema';
+import AppText from './AppText';
 import Icon from './Icon';
 import ListRow from './ListRow';
 import Touchable from './Touchable';
@@ -40,15 +41,17 @@ export default function TimeZoneRow({
       <ListRow
         label={formatTimeZoneCity(zone.name)}
         description={describeTimeZone(zone, isDeviceZone)}
-        value={formatClockTime(currentTime, zone.utcOffsetMinutes)}
         trailing={
-          <View aria-hidden style={styles.status}>
+          <>
             {isPending ? (
-              <ActivityIndicator color={colors.accent} />
+              <ActivityIndicator aria-hidden color={colors.accent} />
             ) : (
               isSelected && <Icon icon={faCheck} color="accent" />
             )}
-          </View>
+            <AppText color="textSecondary" style={styles.time}>
+              {formatClockTime(currentTime, zone.utcOffsetMinutes)}
+            </AppText>
+          </>
         }
       />
     </Touchable>
@@ -57,5 +60,5 @@ export default function TimeZoneRow({
 
 const useStyles = createThemedStyles(colors => ({
   row: {borderBottomWidth: 1, borderBottomColor: colors.border},
-  status: {width: 20},
+  time: {fontVariant: ['tabular-nums']},
 }));

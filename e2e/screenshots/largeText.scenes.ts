@@ -69,14 +69,15 @@ test('posting with large text', async ({api, app}) => {
 
   await app.pressButton('Close');
   await setDeviceTimeZone(app, 'Europe/Berlin');
+  await submitDrawing(app, {challengeNames: ['100 heads']});
+  await app.getButton('Done').waitFor();
+  await captureLargeText(app, 'posted');
+
+  await app.pressButton('Done');
   await app.setOffline(true);
   await submitDrawing(app, {challengeNames: ['100 heads']});
   await app.getText('Waiting for connection').waitFor();
   await captureLargeText(app, 'today-queued');
-
-  await app.setOffline(false);
-  await app.getButton('Done').waitFor();
-  await captureLargeText(app, 'posted');
 });
 
 test('challenges with large text', async ({api, app}) => {

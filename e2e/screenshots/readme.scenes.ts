@@ -1,5 +1,5 @@
 import type {Locator} from '@playwright/test';
-import {MEMBER_EMAIL} from '../support/ApiDriver';
+import {getSampleImagePath, MEMBER_EMAIL} from '../support/ApiDriver';
 import {writeContactSheet} from '../support/contactSheet';
 import {getCards} from '../support/feedSteps';
 import {expect, test} from '../support/fixtures';
@@ -11,6 +11,7 @@ const SHEET_CSS = `
   main {gap: 28px; padding: 40px; background: #dbe2ec}
   img {width: 390px; border-radius: 40px; box-shadow: 0 10px 28px rgb(2 6 23 / 16%)}`;
 
+// The member's own time zone, so that Today offers no switch.
 test.use({deviceScaleFactor: 2, timezoneId: 'Europe/Berlin'});
 
 test("the README's image", async ({api, app, page}) => {
@@ -32,7 +33,7 @@ test("the README's image", async ({api, app, page}) => {
   await app.openTab('Today');
   const today = await captureLoadedScreen(getStreakHeading(app));
 
-  await submitDrawing(app);
+  await submitDrawing(app, {imagePath: getSampleImagePath('radishes')});
   const posted = await captureLoadedScreen(
     app.getText(/^Four marks this week/),
   );

@@ -3,6 +3,7 @@ import {useNotificationPermission} from './useNotificationPermission';
 import {usePreference} from './usePreference';
 import {useUpdateProfile} from './useProfile';
 import {useServices} from './useServices';
+import {useToday} from './useToday';
 import {useMember} from './useViewer';
 
 interface ReminderControls {
@@ -57,4 +58,13 @@ export function useReminder(): ReminderControls {
     changeTime: newTime => saveTime(newTime).catch(dialogs.showError),
     declineOffer: () => setDecision('declined'),
   };
+}
+
+/** True after the first post, and on a new phone of a member who has a reminder. */
+export function useIsReminderOfferDue(): boolean {
+  const hasReminderElsewhere = useMember().reminderTime !== null;
+  const today = useToday().data;
+  const hasJustStarted =
+    today !== undefined && today.monthPostCount > 0 && today.bestStreak <= 1;
+  return hasJustStarted || hasReminderElsewhere;
 }

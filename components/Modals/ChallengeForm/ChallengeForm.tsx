@@ -112,7 +112,6 @@ export default function ChallengeForm({
                   options={TYPE_OPTIONS}
                   value={field.value}
                   onChange={field.onChange}
-                  variant="stretched"
                 />
               )}
             />

@@ -44,9 +44,7 @@ export default function CodeInput({code, isInvalid, onChange}: Props) {
             index === code.length && styles.active,
             isInvalid && styles.invalid,
           ]}>
-          <AppText variant="title" maxFontSizeMultiplier={1.4}>
-            {code[index]}
-          </AppText>
+          <AppText variant="title">{code[index]}</AppText>
         </View>
       ))}
       <TextInput

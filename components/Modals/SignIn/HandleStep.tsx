@@ -80,7 +80,9 @@ export default function HandleStep({onChangeEmail}: Props) {
         onChangeText={() => error && reset()}
         onSubmitEditing={submitHandle}
       />
-      <Field label="Your day ends at midnight in">
+      <Field
+        label="Where you draw"
+        hint="Your drawing day ends at midnight there.">
         <ListGroup>
           <ListRow
             icon={faEarthEurope}

@@ -41,7 +41,6 @@ export default function AdminScreen() {
               ]}
               value={sectionName}
               onChange={setSectionName}
-              variant="stretched"
             />
           </View>
         </>

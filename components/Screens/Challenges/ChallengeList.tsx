@@ -26,7 +26,6 @@ export default function ChallengeList() {
           options={FILTER_OPTIONS}
           value={filter}
           onChange={setFilter}
-          variant="stretched"
         />
       </View>
       <PagedList

@@ -26,17 +26,10 @@ export default function DrawingHeader({drawing}: Props) {
         style={styles.artist}>
         <Avatar member={drawing.artist} size={40} />
         <View style={styles.text}>
-          <AppText
-            variant="bodyStrong"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}>
+          <AppText variant="bodyStrong" numberOfLines={1}>
             {handle}
           </AppText>
-          <AppText
-            variant="secondary"
-            color="textSecondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}>
+          <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
             {date}
           </AppText>
         </View>

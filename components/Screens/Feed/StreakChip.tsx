@@ -23,10 +23,7 @@ export default function StreakChip() {
       style={styles.target}>
       <View style={styles.chip}>
         <Icon icon={faFire} size={15} color="warningText" />
-        <AppText
-          variant="label"
-          color="warningText"
-          maxFontSizeMultiplier={1.3}>
+        <AppText variant="label" color="warningText">
           {today.currentStreak}
         </AppText>
       </View>

@@ -20,7 +20,7 @@ interface Props {
   isOwn: boolean;
 }
 
-/** A badge opens Achievements for its owner, and shows its name and date to anyone else. */
+/** A badge opens Achievements for its owner. An earned one shows its name and date to anyone else. */
 export default function AchievementRow({earnedAchievements, isOwn}: Props) {
   const {dialogs} = useServices();
   const navigation = useNavigation();
@@ -54,18 +54,28 @@ export default function AchievementRow({earnedAchievements, isOwn}: Props) {
         )}
       </View>
       <View style={styles.row}>
-        {sortEarnedFirst(badges).map(({code, earnedAt, label}) => (
-          <Touchable
-            key={code}
-            aria-label={label}
-            onPress={isOwn ? openAchievements : () => dialogs.showToast(label)}>
+        {sortEarnedFirst(badges).map(({code, earnedAt, label}) => {
+          const badge = (
             <AchievementBadge
+              key={code}
               code={code}
               isEarned={earnedAt !== null}
               size={46}
             />
-          </Touchable>
-        ))}
+          );
+          return isOwn || earnedAt ? (
+            <Touchable
+              key={code}
+              aria-label={label}
+              onPress={
+                isOwn ? openAchievements : () => dialogs.showToast(label)
+              }>
+              {badge}
+            </Touchable>
+          ) : (
+            badge
+          );
+        })}
       </View>
     </View>
   );

@@ -27,10 +27,7 @@ export default function StatsCard({stats}: Props) {
           aria-label={`${fullLabel}: ${stats[name]}`}
           style={styles.stat}>
           <AppText variant="heading">{formatCompactCount(stats[name])}</AppText>
-          <AppText
-            variant="secondary"
-            color="textSecondary"
-            style={styles.label}>
+          <AppText variant="small" color="textSecondary">
             {label}
           </AppText>
         </View>
@@ -50,8 +47,7 @@ const styles = StyleSheet.create({
   stat: {
     flexGrow: 1,
     alignItems: 'center',
-    minWidth: '19%',
+    minWidth: '18%',
     paddingHorizontal: spacing.tight,
   },
-  label: {fontSize: 12},
 });

@@ -6,6 +6,7 @@ import {faPlane} from '@fortawesome/free-solid-svg-icons/faPlane';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {formatTimeZoneCity} from '../../../lib/Helpers/timeZoneHelper';
+import {useOpenSystemSettings} from '../../../lib/Hooks/useOpenSystemSettings';
 import {useReminder} from '../../../lib/Hooks/useReminder';
 import {useServices} from '../../../lib/Hooks/useServices';
 import {useTimeZoneChange} from '../../../lib/Hooks/useTimeZoneChange';
@@ -16,7 +17,8 @@ import ListRow from '../../Controls/ListRow';
 import SwitchRow from '../../Controls/SwitchRow';
 
 export default function HabitSettings() {
-  const {adapters, dialogs} = useServices();
+  const {DateTimePicker} = useServices().adapters;
+  const openSystemSettings = useOpenSystemSettings();
   const navigation = useNavigation();
   const {timeZone} = useMember();
   const reminder = useReminder();
@@ -58,11 +60,9 @@ export default function HabitSettings() {
         <Callout
           icon={faBellSlash}
           tone="warning"
-          title="Open settings"
-          message="Notifications are off. Allow them for Sketchtally to get your reminder."
-          onPress={() =>
-            adapters.linking.openSettings().catch(dialogs.showError)
-          }
+          title="Notifications are off"
+          message="Open settings and allow them to get your reminder."
+          onPress={openSystemSettings}
         />
       )}
       {suggestedZone && (
@@ -74,7 +74,7 @@ export default function HabitSettings() {
         />
       )}
       {isPickingTime && (
-        <adapters.DateTimePicker
+        <DateTimePicker
           mode="time"
           title="Reminder time"
           value={reminder.time}

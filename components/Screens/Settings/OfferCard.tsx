@@ -1,10 +1,10 @@
 import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {spacing} from '../../../styles/layout';
 import Button from '../../Controls/Button';
+import ButtonRow from '../../Controls/ButtonRow';
 import Card from '../../Controls/Card';
-import IconCircle from '../../Controls/IconCircle';
-import ListRow from '../../Controls/ListRow';
+import FeatureRow from '../../Controls/FeatureRow';
 
 interface Props {
   icon: IconDefinition;
@@ -28,33 +28,25 @@ export default function OfferCard({
 }: Props) {
   return (
     <Card role="group" aria-label={title} style={styles.card}>
-      <ListRow
-        leading={<IconCircle icon={icon} size={44} />}
-        label={title}
-        description={message}
-      />
-      <View style={styles.actions}>
+      <FeatureRow icon={icon} label={title} description={message} />
+      <ButtonRow>
         <Button
           label="No thanks"
           variant="secondary"
           isCompact
           onPress={onDecline}
-          style={styles.action}
         />
         <Button
           label={acceptLabel}
           isCompact
           isLoading={isPending}
           onPress={onAccept}
-          style={styles.action}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: {paddingTop: spacing.tight},
-  actions: {flexDirection: 'row', gap: spacing.small},
-  action: {flex: 1},
 });

@@ -4,6 +4,7 @@ import {Calendar, type DateData} from 'react-native-calendars';
 import {MIN_TOUCH_SIZE, radius, spacing} from '../../../styles/layout';
 import type {CalendarDay} from '../../../types/ApiSchema';
 import AppText from '../../Controls/AppText';
+import FontScaleLimit from '../../Controls/FontScaleLimit';
 import Skeleton from '../../Controls/Skeleton';
 import DayCell from './DayCell';
 
@@ -53,18 +54,20 @@ function GridDay({date}: {date?: DateData}) {
 
 export default function CalendarGrid({month, days}: Props) {
   return (
-    <DaysContext value={days}>
-      <Calendar
-        key={month}
-        testID="calendar"
-        initialDate={`${month}-01`}
-        firstDay={1}
-        hideExtraDays
-        customHeader={WeekdayHeader}
-        dayComponent={GridDay}
-        theme={CALENDAR_THEME}
-      />
-    </DaysContext>
+    <FontScaleLimit>
+      <DaysContext value={days}>
+        <Calendar
+          key={month}
+          testID="calendar"
+          initialDate={`${month}-01`}
+          firstDay={1}
+          hideExtraDays
+          customHeader={WeekdayHeader}
+          dayComponent={GridDay}
+          theme={CALENDAR_THEME}
+        />
+      </DaysContext>
+    </FontScaleLimit>
   );
 }
 

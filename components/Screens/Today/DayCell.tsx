@@ -2,11 +2,11 @@ import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import {faCloudArrowUp} from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
-import {type StyleProp, View, type ViewStyle} from 'react-native';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {getDayOfMonth} from '../../../lib/Helpers/dateHelper';
 import {
-  type CalendarDayState,
   describeDay,
+  type CalendarDayState,
 } from '../../../lib/Helpers/todayTextHelper';
 import {useQueuedThemeDates} from '../../../lib/Hooks/useQueuedUploads';
 import type {ColorName} from '../../../styles/colors';
@@ -56,7 +56,7 @@ export default function DayCell({day, style}: Props) {
       role="img"
       aria-label={describeDay(day.date, state)}
       style={[style, styles.cell, styles[state]]}>
-      <AppText variant={variant} color={color} maxFontSizeMultiplier={1.4}>
+      <AppText variant={variant} color={color}>
         {getDayOfMonth(day.date)}
       </AppText>
       {icon && (

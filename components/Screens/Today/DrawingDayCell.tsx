@@ -27,10 +27,7 @@ export default function DrawingDayCell({date, drawing, style}: Props) {
       style={style}>
       <Thumbnail drawing={drawing} style={styles.thumbnail}>
         <View style={styles.dayNumber}>
-          <AppText
-            variant="caption"
-            color="onBanner"
-            maxFontSizeMultiplier={1.4}>
+          <AppText variant="caption" color="onBanner">
             {getDayOfMonth(date)}
           </AppText>
         </View>

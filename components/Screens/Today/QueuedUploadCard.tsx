@@ -3,6 +3,7 @@ import {faImage} from '@fortawesome/free-solid-svg-icons/faImage';
 import {faRotateRight} from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import {StyleSheet, View} from 'react-native';
 import {describeUpload} from '../../../lib/Helpers/uploadTextHelper';
+import {useIsLargeText} from '../../../lib/Hooks/useIsLargeText';
 import {useIsOffline} from '../../../lib/Hooks/useIsOffline';
 import {useQueuedUploadActions} from '../../../lib/Hooks/useQueuedUploadActions';
 import {useQueuedImage} from '../../../lib/Hooks/useQueuedUploads';
@@ -30,6 +31,17 @@ export default function QueuedUploadCard({upload}: Props) {
   const {title, message} = describeUpload(upload, isOffline);
   const {status} = upload;
   const needsAction = status === 'failed' || status === 'refused';
+  const isLargeText = useIsLargeText();
+  const statusText = (
+    <View accessible aria-live="polite" style={styles.text}>
+      <AppText variant="bodyStrong" color={needsAction ? 'dangerText' : 'text'}>
+        {title}
+      </AppText>
+      <AppText variant="secondary" color="textSecondary">
+        {message}
+      </AppText>
+    </View>
+  );
 
   return (
     <Card style={styles.card}>
@@ -41,22 +53,14 @@ export default function QueuedUploadCard({upload}: Props) {
             <Icon icon={faImage} color="controlBorder" />
           )}
         </View>
-        <View accessible aria-live="polite" style={styles.text}>
-          <AppText
-            variant="bodyStrong"
-            color={needsAction ? 'dangerText' : 'text'}>
-            {title}
-          </AppText>
-          <AppText variant="secondary" color="textSecondary">
-            {message}
-          </AppText>
-        </View>
+        {!isLargeText && statusText}
         <IconButton
           icon={faEllipsis}
           label="Options for this upload"
           onPress={actions.showMenu}
         />
       </View>
+      {isLargeText && statusText}
       {status === 'uploading' && !isOffline && (
         <UploadProgressBar clientUploadId={upload.clientUploadId} />
       )}
@@ -85,8 +89,13 @@ export default function QueuedUploadCard({upload}: Props) {
 
 const useStyles = createThemedStyles(colors => ({
   card: {padding: spacing.gap, gap: spacing.gap},
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.gap},
-  text: {flex: 1},
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    alignItems: 'center',
+    gap: spacing.gap,
+  },
+  text: {flexGrow: 1, flexShrink: 1},
   thumbnail: {
     width: 52,
     height: 52,

@@ -163,6 +163,10 @@
   gap: 14px;
 }
 
+.profile .avatar {
+  align-self: start;
+}
+
 .profile p {
   margin-top: 4px;
   font-size: 0.9375rem;
@@ -389,6 +393,18 @@
 /* Narrow screens */
 
 @media (max-width: 22rem) {
+  .introduction li {
+    font-size: 0.875rem;
+  }
+
+  .theme-banner {
+    gap: 12px;
+  }
+
+  .theme-banner img {
+    width: 72px;
+  }
+
   .card-footer {
     display: grid;
     gap: 0;

@@ -30,7 +30,7 @@ export default function ReportsSection({header}: Props) {
           options={FILTERS}
           value={filter}
           onChange={setFilter}
-          variant="underlined"
+          isUnderlined
         />
       </View>
       {filter === 'open' && <ReportQueue />}
