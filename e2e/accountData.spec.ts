@@ -1,10 +1,11 @@
-import {execFileSync} from 'node:child_process';
 import fs from 'node:fs';
 import {MEMBER_EMAIL} from './support/ApiDriver';
 import type {AppDriver} from './support/AppDriver';
+import {readStorage} from './support/deviceSteps';
 import {expect, test} from './support/fixtures';
 import {dropNextResponse} from './support/networkFaults';
 import {submitDrawing} from './support/postingSteps';
+import {runServerCommand} from './support/serverCommands';
 import {openSettings} from './support/settingsSteps';
 
 async function deleteAccount(app: AppDriver) {
@@ -36,16 +37,15 @@ test('deleting the account drops its queued uploads', async ({
   app,
   page,
 }) => {
-  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
   await page.route(`${api.url}/drawings`, route =>
     route.fulfill({status: 503}),
   );
   await submitDrawing(app, {title: 'Unsent sketch'});
-  await expect.poll(readStorage).toContain('Unsent sketch');
+  await expect.poll(() => readStorage(app)).toContain('Unsent sketch');
 
   await deleteAccount(app);
 
-  expect(await readStorage()).not.toContain('Unsent sketch');
+  expect(await readStorage(app)).not.toContain('Unsent sketch');
 });
 
 test('a deletion whose response is lost does not ask for a new sign-in', async ({
@@ -70,19 +70,15 @@ test('the export hands every drawing to the share sheet', async ({
   await app.pressButton('Download my data');
 
   const outputDirectory = testInfo.outputPath('export');
-  execFileSync(
-    'poetry',
-    [
-      'run',
-      'python',
-      '-m',
-      'zipfile',
-      '--extract',
-      await (await download).path(),
-      outputDirectory,
-    ],
-    {cwd: 'server'},
-  );
+  const archivePath = await (await download).path();
+  await runServerCommand([
+    'python',
+    '-m',
+    'zipfile',
+    '--extract',
+    archivePath,
+    outputDirectory,
+  ]);
   const {stats} = await api.sendRequest('GET', '/users/moss_ink');
   expect(fs.readdirSync(`${outputDirectory}/drawings`)).toHaveLength(
     stats.drawingCount,

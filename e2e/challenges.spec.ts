@@ -48,7 +48,7 @@ test('a challenge that ended short can be extended', async ({api, app}) => {
   await expect(app.getText('Daily · ends 30 January')).toBeVisible();
 });
 
-test('a challenge started from a draft is offered to that draft', async ({
+test('a challenge started from a draft is ticked in that draft', async ({
   api,
   app,
   page,
@@ -62,7 +62,7 @@ test('a challenge started from a draft is offered to that draft', async ({
   await app.pressButton(/^Start a challenge/);
   await app.pressButton('Start challenge');
 
-  await expect(page.getByRole('checkbox', {name: '100 heads'})).toBeVisible();
+  await expect(page.getByRole('checkbox', {name: '100 heads'})).toBeChecked();
 });
 
 test.describe('with challenges in progress', () => {

@@ -139,7 +139,7 @@ test("the artist deletes another member's comment", async ({
 
   await app.pressButton("Options for bluewash's comment");
   await app.pressButton('Delete');
-  await app.pressButton('Delete');
+  await app.confirmDialog('Delete');
 
   await expect(app.getButton('Comment, 0 comments')).toBeVisible();
   await expect(app.getText('nice lines')).toBeHidden();
@@ -154,41 +154,30 @@ test('blocking the artist returns to a feed without their drawing', async ({
 
   await app.pressButton('Drawing options');
   await app.pressButton('Block moss_ink');
-  await app.pressButton('Block');
+  await app.confirmDialog('Block');
 
   await expect(app.getButton('Activity')).toBeVisible();
   await expect(app.getButton(/^After the rain/)).toBeHidden();
 });
 
-test('a notice opens its drawing', async ({
-  api,
-  app,
-  artist,
-  drawing,
-  member,
-}) => {
-  await createComment(api, member, drawing, 'nice lines');
-  await app.launchApp({account: artist});
+test.describe('with an unread comment, in Activity', () => {
+  test.beforeEach(async ({api, app, artist, drawing, member}) => {
+    await createComment(api, member, drawing, 'nice lines');
+    await app.launchApp({account: artist});
+    await app.pressButton('Activity, unread');
+  });
 
-  await app.pressButton('Activity, unread');
-  await app.pressButton(/^Unread, bluewash commented/);
+  test('the notice opens its drawing', async ({app}) => {
+    await app.pressButton(/^Unread, bluewash commented/);
 
-  await expect(app.getButton('Comment, 1 comment')).toBeVisible();
-});
+    await expect(app.getButton('Comment, 1 comment')).toBeVisible();
+  });
 
-test("visiting Activity clears the bell's mark", async ({
-  api,
-  app,
-  artist,
-  drawing,
-  member,
-}) => {
-  await createComment(api, member, drawing, 'nice lines');
-  await app.launchApp({account: artist});
+  test("the visit clears the bell's mark", async ({app}) => {
+    await app.getText('nice lines').waitFor();
 
-  await app.pressButton('Activity, unread');
-  await app.getText('nice lines').waitFor();
-  await app.pressButton('Back');
+    await app.pressButton('Back');
 
-  await expect(app.getButton('Activity')).toBeVisible();
+    await expect(app.getButton('Activity')).toBeVisible();
+  });
 });

@@ -51,7 +51,7 @@ test('deleting a drawing returns to a feed without it', async ({
 
   await app.pressButton('Drawing options');
   await app.pressButton('Delete');
-  await app.pressButton('Delete');
+  await app.confirmDialog('Delete');
 
   await expect(app.getButton('Activity')).toBeVisible();
   await expect(app.getButton(/^After the rain/)).toBeHidden();

@@ -3,6 +3,7 @@ import {
   getSampleImagePath,
   MEMBER_EMAIL,
 } from './support/ApiDriver';
+import {setPermission} from './support/deviceSteps';
 import {expect, test} from './support/fixtures';
 import {launchAtOwnGallery} from './support/gallerySteps';
 import {selectImage} from './support/postingSteps';
@@ -65,8 +66,8 @@ test('a failed save keeps the input', async ({app}) => {
   await expect(app.getField('Bio')).toHaveValue('Ferns and fungi');
 });
 
-test('denied photo access keeps the input', async ({app, page}) => {
-  await page.evaluate(() => window.preview.setPermission('photos', 'denied'));
+test('denied photo access keeps the input', async ({app}) => {
+  await setPermission(app, 'photos', 'denied');
   await app.getField('Bio').fill('Ferns and fungi');
 
   await app.pressButton('Change photo');

@@ -1,14 +1,27 @@
 import {MEMBER_EMAIL} from './support/ApiDriver';
-import {
-  getCard,
-  getCards,
-  readPersistedCache,
-  scrollToEnd,
-} from './support/feedSteps';
+import {readPersistedCache} from './support/deviceSteps';
+import {getCard, getCards, scrollToEnd} from './support/feedSteps';
 import {expect, test} from './support/fixtures';
 
 const DRAWING_COUNT = 1000;
 const PAGE_SIZE = 20;
+
+async function serveLongFeed(api, page) {
+  const [template] = (await api.sendRequest('GET', '/feed')).items;
+  await page.route(`${api.url}/feed*`, route => {
+    const offset = Number(
+      new URL(route.request().url()).searchParams.get('cursor'),
+    );
+    const items = Array.from({length: PAGE_SIZE}, (_, index) => ({
+      ...template,
+      id: crypto.randomUUID(),
+      title: `Drawing ${offset + index + 1}`,
+    }));
+    const nextOffset = offset + PAGE_SIZE;
+    const nextCursor = nextOffset < DRAWING_COUNT ? String(nextOffset) : null;
+    return route.fulfill({json: {items, nextCursor}});
+  });
+}
 
 test.describe('after a visit to the feed', () => {
   test.beforeEach(async ({api, app}) => {
@@ -52,20 +65,7 @@ test('scrolling 1,000 drawings keeps mounted cards and the persisted cache bound
   page,
 }) => {
   test.slow();
-  const [template] = (await api.sendRequest('GET', '/feed')).items;
-  await page.route(`${api.url}/feed*`, route => {
-    const offset = Number(
-      new URL(route.request().url()).searchParams.get('cursor'),
-    );
-    const items = Array.from({length: PAGE_SIZE}, (_, index) => ({
-      ...template,
-      id: crypto.randomUUID(),
-      title: `Drawing ${offset + index + 1}`,
-    }));
-    const nextOffset = offset + PAGE_SIZE;
-    const nextCursor = nextOffset < DRAWING_COUNT ? String(nextOffset) : null;
-    return route.fulfill({json: {items, nextCursor}});
-  });
+  await serveLongFeed(api, page);
   await app.launchApp();
 
   const mountedCardCounts = [];
@@ -81,4 +81,26 @@ test('scrolling 1,000 drawings keeps mounted cards and the persisted cache bound
   const monthFeed = queries.find(({queryKey}) => queryKey.includes('month'));
   expect(monthFeed.state.data.pages).toHaveLength(3);
   expect(Math.max(...mountedCardCounts)).toBeLessThanOrEqual(24);
+});
+
+test('returning to the top of a long feed reloads its first page', async ({
+  api,
+  app,
+  page,
+}) => {
+  await serveLongFeed(api, page);
+  const cursors = [];
+  page.on('request', request => {
+    if (request.url().includes('filter=month')) {
+      cursors.push(new URL(request.url()).searchParams.get('cursor'));
+    }
+  });
+  await app.launchApp();
+  while (cursors.length < 7) {
+    await scrollToEnd(app);
+  }
+
+  await app.openTab('Feed');
+
+  await expect.poll(() => cursors.slice(1)).toContain(null);
 });

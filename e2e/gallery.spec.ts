@@ -1,6 +1,6 @@
 import {ADMIN_EMAIL, MEMBER_EMAIL} from './support/ApiDriver';
 import {removeContent} from './support/communitySteps';
-import {readPersistedCache} from './support/feedSteps';
+import {getSystemCalls, readPersistedCache} from './support/deviceSteps';
 import {expect, test} from './support/fixtures';
 import {launchAtGallery, launchAtOwnGallery} from './support/gallerySteps';
 import {submitDrawing} from './support/postingSteps';
@@ -57,7 +57,6 @@ test("a visitor scrolls back through a member's months", async ({app}) => {
 test('Share copies the public address and opens the share sheet', async ({
   api,
   app,
-  page,
 }) => {
   await launchAtOwnGallery(app, await api.signIn(MEMBER_EMAIL));
 
@@ -65,7 +64,7 @@ test('Share copies the public address and opens the share sheet', async ({
 
   await expect(app.getText('Link copied')).toBeVisible();
   const value = expect.stringMatching(/^http.+\/u\/moss_ink$/);
-  expect(await page.evaluate(() => window.preview.getSystemCalls())).toEqual([
+  expect(await getSystemCalls(app)).toEqual([
     {type: 'copyText', value},
     {type: 'shareUrl', value},
   ]);

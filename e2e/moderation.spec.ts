@@ -1,4 +1,4 @@
-import {confirmDialog, launchAtAdmin} from './support/adminSteps';
+import {launchAtAdmin} from './support/adminSteps';
 import {ADMIN_EMAIL, MEMBER_EMAIL} from './support/ApiDriver';
 import {launchAtDrawing} from './support/communitySteps';
 import {expect, test} from './support/fixtures';
@@ -35,7 +35,7 @@ test('a removed drawing is hidden until the removal is undone', async ({
   await app.selectToggle('Reports · 3');
 
   await app.pressButton('Remove drawing by crosshatch');
-  await confirmDialog(app, 'Remove');
+  await app.confirmDialog('Remove');
 
   await expect(app.getText('Reports · 2')).toBeVisible();
   expect((await fetch(drawingUrl)).status).toBe(404);
@@ -65,7 +65,7 @@ test('a suspended member can be reinstated', async ({api, app}) => {
   await app.selectToggle('Reports · 3');
   await app.pressButton('More options for drawing by crosshatch');
   await app.pressButton('Suspend member');
-  await confirmDialog(app, 'Suspend');
+  await app.confirmDialog('Suspend');
   await app.getText('crosshatch is suspended.').waitFor();
 
   await app.selectToggle('Suspended');
@@ -80,7 +80,7 @@ test('a revoked admin loses the admin screens at their next request', async ({
 }) => {
   await launchAtAdmin(app, api);
   await app.getText('Reports · 3').waitFor();
-  api.runCommand('revoke-admin', ADMIN_EMAIL);
+  await api.runCommand('revoke-admin', ADMIN_EMAIL);
 
   await app.selectToggle('Draws');
 

@@ -1,5 +1,6 @@
 import {expect, test} from './support/communityFixtures';
-import {getCard, readPersistedCache} from './support/feedSteps';
+import {readPersistedCache} from './support/deviceSteps';
+import {getCard} from './support/feedSteps';
 
 test('a double tap on a card opens its drawing once', async ({
   app,

@@ -1,4 +1,5 @@
 import {getSampleImagePath} from './support/ApiDriver';
+import {getSystemCalls, setPermission} from './support/deviceSteps';
 import {expect, test} from './support/fixtures';
 import {
   writeOversizedFile,
@@ -17,7 +18,7 @@ test('a first post starts the streak, earns an achievement and tops the feed', a
 
   await submitDrawing(app, {
     title: 'First page',
-    imagePath: writeTwelveMegapixelPhoto(),
+    imagePath: await writeTwelveMegapixelPhoto(),
   });
 
   await expect(app.getText('First drawing')).toBeVisible();
@@ -52,17 +53,16 @@ test('the theme option is disabled once today is posted', async ({
 test('denied photo access is explained, with a link to the settings', async ({
   api,
   app,
-  page,
 }) => {
   await app.launchApp({account: await api.createMember('newcomer')});
-  await page.evaluate(() => window.preview.setPermission('photos', 'denied'));
+  await setPermission(app, 'photos', 'denied');
   await app.openTab('Post');
 
   await app.pressButton('Pick from library');
 
   await expect(app.getText('Photo access is off')).toBeVisible();
   await app.pressButton('Open settings');
-  expect(await page.evaluate(() => window.preview.getSystemCalls())).toEqual([
+  expect(await getSystemCalls(app)).toEqual([
     expect.objectContaining({type: 'openSettings'}),
   ]);
 });
@@ -70,7 +70,7 @@ test('denied photo access is explained, with a link to the settings', async ({
 test('transparent line art is posted on white', async ({api, app}) => {
   await app.launchApp({account: await api.createMember('newcomer')});
 
-  await submitDrawing(app, {imagePath: writeTransparentLineArt()});
+  await submitDrawing(app, {imagePath: await writeTransparentLineArt()});
 
   await app.pressButton('Done');
   const {items} = await api.sendRequest('GET', '/users/newcomer/drawings');
@@ -90,7 +90,7 @@ test('a cropped PNG is posted at the size of its crop', async ({
 }) => {
   await app.launchApp({account: await api.createMember('newcomer')});
   await app.openTab('Post');
-  await pickImage(app, writeTransparentLineArt());
+  await pickImage(app, await writeTransparentLineArt());
 
   await page.getByTestId('crop-bottom-right').hover();
   const corner = (await page.getByTestId('crop-bottom-right').boundingBox())!;
@@ -109,7 +109,10 @@ test('a cropped PNG is posted at the size of its crop', async ({
 
 test('a refused image can be replaced without retyping', async ({api, app}) => {
   await app.launchApp({account: await api.createMember('newcomer')});
-  await submitDrawing(app, {title: 'Fern', imagePath: writeOversizedFile()});
+  await submitDrawing(app, {
+    title: 'Fern',
+    imagePath: await writeOversizedFile(),
+  });
   await expect(app.getText('Image too large')).toBeVisible();
 
   await app.pressButton('Edit');
@@ -124,19 +127,23 @@ test('a refused image can be replaced without retyping', async ({api, app}) => {
   expect(items).toMatchObject([{title: 'Fern'}]);
 });
 
-test('closing the form asks before it discards the draft', async ({
-  api,
-  app,
-}) => {
-  await app.launchApp({account: await api.createMember('newcomer')});
-  await app.openTab('Post');
-  await app.getField('Title').fill('Fern');
+test.describe('closing the form with a draft', () => {
+  test.beforeEach(async ({api, app}) => {
+    await app.launchApp({account: await api.createMember('newcomer')});
+    await app.openTab('Post');
+    await app.getField('Title').fill('Fern');
+    await app.pressButton('Close');
+  });
 
-  await app.pressButton('Close');
-  await app.pressButton('Keep editing');
-  await expect(app.getField('Title')).toHaveValue('Fern');
+  test('"Keep editing" keeps the draft', async ({app}) => {
+    await app.pressButton('Keep editing');
 
-  await app.pressButton('Close');
-  await app.pressButton('Discard');
-  await expect(app.getField('Title')).toBeHidden();
+    await expect(app.getField('Title')).toHaveValue('Fern');
+  });
+
+  test('"Discard" closes the form', async ({app}) => {
+    await app.confirmDialog('Discard');
+
+    await expect(app.getField('Title')).toBeHidden();
+  });
 });

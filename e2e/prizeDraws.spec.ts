@@ -1,11 +1,7 @@
-import {
-  confirmDialog,
-  drawEveryEligibleMember,
-  launchAtAdmin,
-} from './support/adminSteps';
+import {drawEveryEligibleMember, launchAtAdmin} from './support/adminSteps';
 import {MEMBER_EMAIL} from './support/ApiDriver';
+import {setPermission} from './support/deviceSteps';
 import {expect, test} from './support/fixtures';
-import {setNotificationPermission} from './support/settingsSteps';
 
 const ELIGIBLE_HANDLES = [
   'bluewash',
@@ -31,7 +27,7 @@ test('a draw of two from five stores two distinct winners, who see a notice', as
 
   await app.pressButton('Increase winners');
   await app.pressButton('Run draw');
-  await confirmDialog(app, 'Run draw');
+  await app.confirmDialog('Run draw');
 
   await expect(app.getText('2 winners picked from 5 members')).toBeVisible();
   const {winners} = await api.sendRequest('GET', '/admin/draws/2026-12', {
@@ -78,7 +74,7 @@ test('a draw that another admin ran first is shown instead', async ({
   await app.pressButton('Run draw');
   await drawEveryEligibleMember(api);
 
-  await confirmDialog(app, 'Run draw');
+  await app.confirmDialog('Run draw');
 
   await expect(
     app.getText("That month's draw has already been run."),
@@ -103,7 +99,7 @@ test('a win shows a local notification where allowed', async ({
   page,
 }) => {
   await app.launchApp({account: await api.signIn(MEMBER_EMAIL)});
-  await setNotificationPermission(app, 'granted');
+  await setPermission(app, 'notifications', 'granted');
 
   await drawEveryEligibleMember(api);
 

@@ -1,11 +1,7 @@
+import {getSystemCalls, setPermission} from './support/deviceSteps';
 import {expect, test} from './support/fixtures';
 import {submitDrawing} from './support/postingSteps';
-import {
-  openSettings,
-  selectTimeZone,
-  setNotificationPermission,
-  signOut,
-} from './support/settingsSteps';
+import {openSettings, selectTimeZone, signOut} from './support/settingsSteps';
 
 // Each test starts on Thursday 2027-01-21 at 16:00 in Berlin.
 test.use({isSeeded: false, timezoneId: 'Europe/Berlin'});
@@ -85,7 +81,7 @@ test.describe('with a reminder at 18:00', () => {
       body: {reminderTime: '18:00'},
     });
     await app.launchApp({account});
-    await setNotificationPermission(app, 'granted');
+    await setPermission(app, 'notifications', 'granted');
     await expectNextReminder(page, '2027-01-21T17:00');
   });
 
@@ -159,13 +155,11 @@ test.describe('with a reminder at 18:00', () => {
     page,
   }) => {
     await openSettings(app);
-    await setNotificationPermission(app, 'denied');
+    await setPermission(app, 'notifications', 'denied');
     await app.pressButton(/Open settings/);
 
     await expect(page.getByRole('switch')).not.toBeChecked();
     await expect(app.getButton(/^Reminder time/)).toBeDisabled();
-    expect(
-      await page.evaluate(() => window.preview.getSystemCalls()),
-    ).toMatchObject([{type: 'openSettings'}]);
+    expect(await getSystemCalls(app)).toMatchObject([{type: 'openSettings'}]);
   });
 });

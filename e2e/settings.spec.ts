@@ -1,4 +1,5 @@
 import {MEMBER_EMAIL} from './support/ApiDriver';
+import {readStorage} from './support/deviceSteps';
 import {expect, test} from './support/fixtures';
 import {openSettings, signOut} from './support/settingsSteps';
 
@@ -29,11 +30,11 @@ test('a member is not offered Admin', async ({app}) => {
 
 test("signing out removes the member's session and saved progress", async ({
   app,
-  page,
 }) => {
-  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
-  await expect.poll(readStorage).toContain('recentPostDates');
+  await expect.poll(() => readStorage(app)).toContain('recentPostDates');
   await signOut(app);
 
-  await expect.poll(readStorage).not.toMatch(/recentPostDates|refreshToken/);
+  await expect
+    .poll(() => readStorage(app))
+    .not.toMatch(/recentPostDates|refreshToken/);
 });

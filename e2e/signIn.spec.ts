@@ -45,6 +45,19 @@ test('joining resumes at the handle after a restart', async ({api, app}) => {
   await expect(app.getField('Handle')).toBeVisible();
 });
 
+test('a double tap requests one code', async ({api, app, page}) => {
+  await app.getField('Email').fill(MEMBER_EMAIL);
+  const urls = [];
+  page.on('request', request => urls.push(request.url()));
+
+  await app.getButton('Send me a code').dblclick();
+
+  await app.getField('Code').waitFor();
+  expect(
+    urls.filter(url => url === `${api.url}/auth/request-code`),
+  ).toHaveLength(1);
+});
+
 test('an unreachable server keeps the address for "Try again"', async ({
   app,
 }) => {

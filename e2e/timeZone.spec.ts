@@ -1,10 +1,7 @@
+import {setDeviceTimeZone} from './support/deviceSteps';
 import {expect, test} from './support/fixtures';
 import {selectImage, submitDrawing} from './support/postingSteps';
-import {
-  openSettings,
-  selectTimeZone,
-  setDeviceTimeZone,
-} from './support/settingsSteps';
+import {openSettings, selectTimeZone} from './support/settingsSteps';
 
 test.use({isSeeded: false, timezoneId: 'Europe/Berlin'});
 

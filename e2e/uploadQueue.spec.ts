@@ -1,6 +1,8 @@
 import type {ApiDriver} from './support/ApiDriver';
 import {createChallenge} from './support/challengeSteps';
+import {setPermission} from './support/deviceSteps';
 import {expect, test} from './support/fixtures';
+import {dropUploadResponses} from './support/networkFaults';
 import {submitDrawing} from './support/postingSteps';
 
 const WAITING_TEXT = 'Waiting for connection';
@@ -112,9 +114,7 @@ test.describe('a drawing posted offline on Thursday', () => {
   });
 
   test('warns three hours before its date expires', async ({app, page}) => {
-    await page.evaluate(() =>
-      window.preview.setPermission('notifications', 'granted'),
-    );
+    await setPermission(app, 'notifications', 'granted');
     await app.launchApp();
 
     await expect
@@ -133,19 +133,7 @@ test('two lost responses leave one drawing, counted once', async ({
   const account = await api.createMember('newcomer');
   const {id} = await createChallenge(api, account, {name: '100 heads'});
   await app.launchApp({account});
-  // Playwright's own routing cannot forward a multipart body that holds a file.
-  const devTools = await page.context().newCDPSession(page);
-  const statuses: (number | undefined)[] = [];
-  devTools.on(
-    'Fetch.requestPaused',
-    ({requestId, request, responseStatusCode}) =>
-      request.method === 'POST' && statuses.push(responseStatusCode) <= 2
-        ? devTools.send('Fetch.failRequest', {requestId, errorReason: 'Failed'})
-        : devTools.send('Fetch.continueRequest', {requestId}),
-  );
-  await devTools.send('Fetch.enable', {
-    patterns: [{urlPattern: `${api.url}/drawings`, requestStage: 'Response'}],
-  });
+  const statuses = await dropUploadResponses(page, api.url, 2);
 
   await submitDrawing(app, {title: 'Fern', challengeNames: ['100 heads']});
 

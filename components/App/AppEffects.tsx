@@ -7,6 +7,7 @@ import {usePublicDataPrefetch} from '../../lib/Hooks/usePrefetch';
 import {usePrizeWinAnnouncement} from '../../lib/Hooks/usePrizeWinAnnouncement';
 import {useProfileSync} from '../../lib/Hooks/useProfile';
 import {useReachabilityProbe} from '../../lib/Hooks/useReachabilityProbe';
+import {useRefreshOnDateChange} from '../../lib/Hooks/useRefreshOnDateChange';
 import {useReminderSync} from '../../lib/Hooks/useReminderSync';
 import {useSignInAfterExpiry} from '../../lib/Hooks/useSignInAfterExpiry';
 import {useViewer} from '../../lib/Hooks/useViewer';
@@ -22,6 +23,7 @@ export default function AppEffects({shouldOpenInitialUrl}: Props) {
   useViewerCacheSync();
   useSignInAfterExpiry();
   useProfileSync();
+  useRefreshOnDateChange();
   useReachabilityProbe();
   useAnnouncement(useIsOffline() ? 'Offline' : null);
   useDeepLinks(shouldOpenInitialUrl);

@@ -41,6 +41,7 @@ export default function DeleteAccountModal() {
   );
   return (
     <FormScreen
+      allowsSuspendedMember
       title="Delete account"
       errorMessage={error && getErrorMessage(error)}
       submitButton={submitButton}>

@@ -1,5 +1,4 @@
 import {
-  confirmDialog,
   drawEveryEligibleMember,
   launchAtAdmin,
   openAdmin,
@@ -47,7 +46,7 @@ test('reports', async ({api, app, page}) => {
   await captureScreen(page, 'admin-reports');
 
   await app.pressButton('Suspend crosshatch');
-  await confirmDialog(app, 'Suspend');
+  await app.confirmDialog('Suspend');
   await app.getText('Reports · 2').waitFor();
   await app.selectToggle('Resolved');
   await captureScreen(page, 'admin-reports-resolved');
@@ -65,7 +64,7 @@ test('draws', async ({api, app, page}) => {
   await app.pressButton('Run draw');
   await captureScreen(page, 'admin-draw-confirmation');
 
-  await confirmDialog(app, 'Run draw');
+  await app.confirmDialog('Run draw');
   await captureScreen(page, 'admin-draw-winners');
 
   await app.pressButton(/January 2027/);
@@ -139,7 +138,7 @@ test.describe('empty community', () => {
 
   test('admin and prize draw', async ({api, app, page}) => {
     const account = await api.createMember('admin');
-    api.runCommand('grant-admin', account.profile.email);
+    await api.runCommand('grant-admin', account.profile.email);
     await app.launchApp({account});
     await openAdmin(app);
     await captureScreen(page, 'admin-themes-empty');

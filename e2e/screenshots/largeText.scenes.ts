@@ -8,7 +8,7 @@ import {test} from '../support/fixtures';
 import {emulateFontScale} from '../support/fontScale';
 import {launchAtOwnGallery} from '../support/gallerySteps';
 import {submitDrawing} from '../support/postingSteps';
-import {setDeviceTimeZone} from '../support/settingsSteps';
+import {setDeviceTimeZone} from '../support/deviceSteps';
 import {requestCode} from '../support/signInSteps';
 import {openToday} from '../support/todaySteps';
 

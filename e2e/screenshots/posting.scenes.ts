@@ -1,6 +1,7 @@
 import type {ApiDriver} from '../support/ApiDriver';
 import {captureScreen} from '../support/captureScreen';
 import {createChallenge} from '../support/challengeSteps';
+import {setPermission} from '../support/deviceSteps';
 import {test} from '../support/fixtures';
 import {writeTransparentLineArt} from '../support/imageFiles';
 import {selectImage, submitDrawing} from '../support/postingSteps';
@@ -19,7 +20,7 @@ test('post drawing', async ({api, app, page}) => {
   await app.openTab('Post');
   await captureScreen(page, 'post-empty');
 
-  await page.evaluate(() => window.preview.setPermission('photos', 'denied'));
+  await setPermission(app, 'photos', 'denied');
   await app.pressButton('Pick from library');
   await captureScreen(page, 'post-access-denied');
 
@@ -55,7 +56,7 @@ test('post drawing with the longest texts', async ({api, app, page}) => {
   await api.postDrawing(account);
   await app.launchApp({account});
   await app.openTab('Post');
-  await selectImage(app, writeTransparentLineArt());
+  await selectImage(app, await writeTransparentLineArt());
   await app.getButton('Crop again').waitFor();
   await app.getField('Title').fill('W'.repeat(61));
   await app.getField('Caption').fill('Wet brush '.repeat(50));

@@ -1,12 +1,9 @@
 import {ADMIN_EMAIL, MEMBER_EMAIL} from '../support/ApiDriver';
 import {captureScreen} from '../support/captureScreen';
+import {setDeviceTimeZone, setPermission} from '../support/deviceSteps';
 import {test} from '../support/fixtures';
 import {LONGEST_HANDLE} from '../support/longestTexts';
-import {
-  openSettings,
-  setDeviceTimeZone,
-  setNotificationPermission,
-} from '../support/settingsSteps';
+import {openSettings} from '../support/settingsSteps';
 
 test('settings', async ({api, app, page}) => {
   await app.launchApp({account: await api.signIn(MEMBER_EMAIL)});
@@ -36,7 +33,7 @@ test('offers and the longest texts', async ({api, app, page}) => {
   await app.getButton('Remind me').waitFor();
   await captureScreen(page, 'settings-offers');
 
-  await setNotificationPermission(app, 'denied');
+  await setPermission(app, 'notifications', 'denied');
   await openSettings(app);
   await captureScreen(page, 'settings-notifications-denied');
 

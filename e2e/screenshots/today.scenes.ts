@@ -1,10 +1,10 @@
 import {MEMBER_EMAIL} from '../support/ApiDriver';
 import {captureScreen} from '../support/captureScreen';
 import {createChallenge} from '../support/challengeSteps';
+import {setDeviceTimeZone} from '../support/deviceSteps';
 import {test} from '../support/fixtures';
 import {setLongestThemeTexts} from '../support/longestTexts';
 import {submitDrawing} from '../support/postingSteps';
-import {setDeviceTimeZone} from '../support/settingsSteps';
 import {createMemberWithPosts, openToday} from '../support/todaySteps';
 
 async function capturePosted(app, name, options = {}) {

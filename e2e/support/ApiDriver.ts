@@ -1,6 +1,6 @@
-import {execFileSync} from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
+import {runServerCommand} from './serverCommands';
 
 export const MEMBER_EMAIL = 'moss@example.com';
 export const ADMIN_EMAIL = 'admin@example.com';
@@ -23,10 +23,9 @@ export class ApiDriver {
   ) {}
 
   /** Runs the `sketchtally` command against this server's database. */
-  runCommand(...args: string[]) {
-    execFileSync('.venv/bin/sketchtally', args, {
-      cwd: 'server',
-      env: {...process.env, DATABASE_URL: this.databaseUrl},
+  async runCommand(...args: string[]) {
+    await runServerCommand(['sketchtally', ...args], {
+      DATABASE_URL: this.databaseUrl,
     });
   }
 

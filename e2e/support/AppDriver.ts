@@ -42,6 +42,13 @@ export class AppDriver {
     await this.getButton(name).click();
   }
 
+  async confirmDialog(buttonName: string) {
+    await this.page
+      .getByRole('alertdialog')
+      .getByRole('button', {name: buttonName})
+      .click();
+  }
+
   async openTab(name: string) {
     await this.page.getByRole('tab', {name}).click();
   }

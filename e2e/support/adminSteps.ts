@@ -22,10 +22,3 @@ export async function drawEveryEligibleMember(api: ApiDriver) {
     body: {month: '2026-12', winnerCount: 5},
   });
 }
-
-export async function confirmDialog(app: AppDriver, buttonName: string) {
-  await app.page
-    .getByRole('alertdialog')
-    .getByRole('button', {name: buttonName})
-    .click();
-}

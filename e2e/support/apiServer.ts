@@ -4,10 +4,11 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import getPort from 'get-port';
+import {getProgramPath} from './serverCommands';
 import {startServerProcess} from './serverProcess';
 
 /** Thursday. Every test's clock starts here, and the seed is relative to it. */
-export const START_TIME = '2027-01-21T15:00:00Z';
+const START_TIME = '2027-01-21T15:00:00Z';
 
 const MAINTENANCE_URL = getDatabaseUrl('postgres');
 
@@ -67,7 +68,7 @@ export async function startApiServer(
   const port = await getPort();
   const url = `http://127.0.0.1:${port}`;
   const command = [
-    path.resolve('server/.venv/bin/python'),
+    getProgramPath('python'),
     '-m',
     'dev',
     `--port=${port}`,

@@ -28,8 +28,3 @@ export async function scrollToEnd({page}: AppDriver) {
   await page.mouse.move(100, 400);
   await page.mouse.wheel(0, 100_000);
 }
-
-/** Returns the serialized query cache that a restart would read. */
-export function readPersistedCache({page}: AppDriver) {
-  return page.evaluate(() => localStorage.getItem('cache:queryCache') ?? '');
-}

@@ -1,16 +1,16 @@
-import {execFileSync} from 'node:child_process';
 import {getSampleImagePath} from './ApiDriver';
 import {test} from './fixtures';
+import {runServerCommand} from './serverCommands';
 
 /** Runs Pillow `statements` that write to `path`, and returns that path. */
-function writeImage(fileName: string, statements: string[]) {
+async function writeImage(fileName: string, statements: string[]) {
   const path = test.info().outputPath(fileName);
   const script = [
     'from PIL import Image, ImageChops',
     `path, sample_path = ${JSON.stringify([path, getSampleImagePath()])}`,
     ...statements,
   ].join('\n');
-  execFileSync('poetry', ['-C', 'server', 'run', 'python', '-c', script]);
+  await runServerCommand(['python', '-c', script]);
   return path;
 }
 

@@ -51,3 +51,31 @@ export async function pauseNextRequest(
   });
   return resumeRequest;
 }
+
+/**
+ * Drops the responses to the first `dropCount` uploads. Returns an array that
+ * collects the status of every upload's response.
+ */
+export async function dropUploadResponses(
+  page: Page,
+  apiUrl: string,
+  dropCount: number,
+) {
+  // Playwright's own routing cannot forward a multipart body that holds a file.
+  const devTools = await page.context().newCDPSession(page);
+  const statuses: (number | undefined)[] = [];
+  devTools.on('Fetch.requestPaused', event => {
+    const {requestId, request, responseStatusCode} = event;
+    const isUpload = request.method === 'POST';
+    if (isUpload) {
+      statuses.push(responseStatusCode);
+    }
+    return isUpload && statuses.length <= dropCount
+      ? devTools.send('Fetch.failRequest', {requestId, errorReason: 'Failed'})
+      : devTools.send('Fetch.continueRequest', {requestId});
+  });
+  await devTools.send('Fetch.enable', {
+    patterns: [{urlPattern: `${apiUrl}/drawings`, requestStage: 'Response'}],
+  });
+  return statuses;
+}

@@ -13,9 +13,13 @@ export async function pickImage(
 }
 
 /** Picks an image and accepts the cropper's initial selection. */
-export async function selectImage(...options: Parameters<typeof pickImage>) {
-  await pickImage(...options);
-  await options[0].pressButton('Use photo');
+export async function selectImage(
+  app: AppDriver,
+  imagePath?: string,
+  buttonName?: string,
+) {
+  await pickImage(app, imagePath, buttonName);
+  await app.pressButton('Use photo');
 }
 
 /** Opens Post drawing, fills it in for the theme and `challengeNames`, and presses Post. */

@@ -32,12 +32,13 @@ export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
+export function isServerError(error: unknown): boolean {
+  return error instanceof ApiError && error.status >= 500;
+}
+
 /** True when the same request may succeed if it is repeated. */
 export function isTransientError(error: unknown): boolean {
-  return (
-    error instanceof NetworkError ||
-    (error instanceof ApiError && error.status >= 500)
-  );
+  return error instanceof NetworkError || isServerError(error);
 }
 
 /** Rethrows `error` unless it says that a deletion's target is already gone. */

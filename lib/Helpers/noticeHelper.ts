@@ -3,7 +3,7 @@ import {formatDate} from './dateHelper';
 import {formatQuantity} from './textHelper';
 
 /** A sentence in two parts. The subject is emphasized. */
-export interface NoticeText {
+interface NoticeText {
   subject: string;
   predicate: string;
 }

@@ -3,7 +3,6 @@ import type {AchievementProgress} from '../../types/ApiSchema';
 import type {QueryDefinition} from '../../types/Queries';
 import {readData} from '../Apis/httpClient';
 import {queryKeys} from '../Helpers/queryKeyHelper';
-import {useRefetchOnDateChange} from './useRefetchOnDateChange';
 import {useServices} from './useServices';
 
 export function useAchievementsOptions(): QueryDefinition<
@@ -17,7 +16,5 @@ export function useAchievementsOptions(): QueryDefinition<
 }
 
 export function useAchievements(): UseQueryResult<AchievementProgress[]> {
-  const query = useQuery(useAchievementsOptions());
-  useRefetchOnDateChange(query.refetch);
-  return query;
+  return useQuery(useAchievementsOptions());
 }

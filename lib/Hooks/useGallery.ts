@@ -3,18 +3,15 @@ import type {DrawingResponse, GalleryResponse} from '../../types/ApiSchema';
 import {readData} from '../Apis/httpClient';
 import {queryKeys} from '../Helpers/queryKeyHelper';
 import {type PagedQuery, usePagedQuery} from './usePagedQuery';
-import {useRefetchOnDateChange} from './useRefetchOnDateChange';
 import {useServices} from './useServices';
 
 export function useGallery(handle: string): UseQueryResult<GalleryResponse> {
   const {api} = useServices();
-  const query = useQuery({
+  return useQuery({
     queryKey: queryKeys.galleries.detail(handle),
     queryFn: () =>
       readData(api.GET('/users/{handle}', {params: {path: {handle}}})),
   });
-  useRefetchOnDateChange(query.refetch);
-  return query;
 }
 
 export function useGalleryDrawings(

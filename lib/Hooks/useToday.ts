@@ -1,5 +1,5 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
-import {useCallback, useEffect} from 'react';
+import {useCallback} from 'react';
 import type {TodayResponse} from '../../types/ApiSchema';
 import {readData} from '../Apis/httpClient';
 import {queryKeys} from '../Helpers/queryKeyHelper';
@@ -11,18 +11,9 @@ import {useViewer} from './useViewer';
 
 /** Returns the member's progress on their current date, offline too. A visitor gets no data. */
 export function useToday(): UseQueryResult<TodayResponse> {
-  const {api, queryClient} = useServices();
+  const {api} = useServices();
   const localDate = useLocalDate();
   const queuedDates = useQueuedThemeDates();
-
-  useEffect(() => {
-    const queryKey = queryKeys.progress.today;
-    const saved = queryClient.getQueryData<TodayResponse>(queryKey);
-    if (saved && saved.localDate !== localDate) {
-      // Every caller runs this effect at midnight; they share one request.
-      queryClient.invalidateQueries({queryKey}, {cancelRefetch: false});
-    }
-  }, [localDate, queryClient]);
 
   return useQuery({
     queryKey: queryKeys.progress.today,

@@ -41,8 +41,8 @@ export async function createCoreServices(
       return connectivity.sendRequest(attempt);
     }),
   );
-  const queryClient = createQueryClient(connectivity);
-  await persistQueryCache(queryClient, adapters.cacheStorage, session);
   const dialogs = createDialogService();
+  const queryClient = createQueryClient(connectivity, dialogs);
+  await persistQueryCache(queryClient, adapters.cacheStorage, session);
   return {adapters, api, apiUrl, connectivity, dialogs, queryClient, session};
 }

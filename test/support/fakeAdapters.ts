@@ -28,7 +28,7 @@ export const CROPPED_IMAGE: LocalImage = {
 };
 
 /** Stands still at noon UTC on Wednesday 2027-01-13 until a test moves it. */
-export function createFakeClock() {
+function createFakeClock() {
   const ticks = createEmitter<void>();
   let currentTime = new Date('2027-01-13T12:00:00Z');
   let deviceTimeZone = 'UTC';
@@ -171,8 +171,6 @@ function createFakeLinking() {
 function FakeDateTimePicker(props: DateTimePickerProps) {
   return createElement(View, {...props, testID: 'date-time-picker'});
 }
-
-export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
 
 /** In-memory adapters, with extra members that let a test drive and inspect them. */
 export function createFakeAdapters() {

@@ -1,4 +1,5 @@
 import {timeoutManager} from '@tanstack/react-query';
+import {configure} from '@testing-library/react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -12,3 +13,6 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delay) => setInterval(callback, delay).unref(),
   clearInterval: timer => clearInterval(timer),
 });
+
+// The default of one second is too short on a busy machine.
+configure({asyncUtilTimeout: 20_000});

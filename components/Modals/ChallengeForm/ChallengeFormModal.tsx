@@ -10,7 +10,7 @@ export default function ChallengeFormModal({
   /** Returns to a draft drawing if there is one, and otherwise opens the challenge. */
   function closeNewChallengeForm({id}: ChallengeResponse): void {
     if (navigation.getState().routes.at(-2)?.name === 'DrawingForm') {
-      navigation.goBack();
+      navigation.popTo('DrawingForm', {challengeId: id}, {merge: true});
     } else {
       navigation.replace('Challenge', {challengeId: id});
     }

@@ -1,4 +1,4 @@
-import {faBan} from '@fortawesome/free-solid-svg-icons/faBan';
+import {useEffect} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {Keyboard} from 'react-native';
 import {
@@ -19,7 +19,6 @@ import type {
   UploadImage,
 } from '../../../types/Uploads';
 import Button from '../../Controls/Button';
-import Callout from '../../Controls/Callout';
 import FormScreen from '../../Controls/FormScreen';
 import FormTextField from '../../Controls/FormTextField';
 import PhotoAccessDenied from '../../Controls/PhotoAccessDenied';
@@ -35,12 +34,15 @@ interface Props {
   defaultValues: DrawingFormValues;
   initialImage: UploadImage | null;
   replacedUpload?: QueuedUpload;
+  /** The challenge that opened the form, or that was started from it. */
+  tickedChallengeId: string | undefined;
 }
 
 export default function DrawingForm({
   defaultValues,
   initialImage,
   replacedUpload,
+  tickedChallengeId,
 }: Props) {
   const member = useMember();
   const targets = usePostTargets();
@@ -63,6 +65,12 @@ export default function DrawingForm({
     replacedUpload,
     onStored: disableGuard,
   });
+
+  useEffect(() => {
+    if (tickedChallengeId) {
+      setValue('challengeIds', [tickedChallengeId]);
+    }
+  }, [setValue, tickedChallengeId]);
 
   function changeSelection(newSelection: TargetSelection): void {
     setValue('themeTicked', newSelection.themeTicked);
@@ -113,18 +121,9 @@ export default function DrawingForm({
         <Button
           label="Post"
           isLoading={isStoring}
-          isDisabled={member.isSuspended}
           onPress={handleSubmit(submitDrawing)}
         />
       }>
-      {member.isSuspended && (
-        <Callout
-          icon={faBan}
-          tone="danger"
-          title="Posting is paused"
-          message={ERROR_MESSAGES.account_suspended}
-        />
-      )}
       <DrawingImageField selection={imageSelection} />
       <FormTextField
         control={control}

@@ -13,13 +13,23 @@ export default function DrawingFormModal({
     uploads.find(upload => upload.clientUploadId === params?.clientUploadId),
   );
   if (refusedUpload) {
-    return <RefusedUploadForm upload={refusedUpload} />;
+    return (
+      <RefusedUploadForm
+        upload={refusedUpload}
+        tickedChallengeId={params?.challengeId}
+      />
+    );
   }
-  const challengeIds = params?.challengeId ? [params.challengeId] : [];
   return (
     <DrawingForm
-      defaultValues={{title: '', caption: '', themeTicked: true, challengeIds}}
+      defaultValues={{
+        title: '',
+        caption: '',
+        themeTicked: true,
+        challengeIds: [],
+      }}
       initialImage={null}
+      tickedChallengeId={params?.challengeId}
     />
   );
 }

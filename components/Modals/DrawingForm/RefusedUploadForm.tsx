@@ -4,10 +4,11 @@ import DrawingForm from './DrawingForm';
 
 interface Props {
   upload: QueuedUpload;
+  tickedChallengeId: string | undefined;
 }
 
 /** Reopens a refused upload, to post it for today. */
-export default function RefusedUploadForm({upload}: Props) {
+export default function RefusedUploadForm({upload, tickedChallengeId}: Props) {
   const image = useQueuedImage(upload);
   const {title, caption, themeTicked, challengeIds} = upload;
   return image === undefined ? null : (
@@ -15,6 +16,7 @@ export default function RefusedUploadForm({upload}: Props) {
       defaultValues={{title, caption, themeTicked, challengeIds}}
       initialImage={image}
       replacedUpload={upload}
+      tickedChallengeId={tickedChallengeId}
     />
   );
 }

@@ -37,7 +37,7 @@ function NoticeRow({notice, isUnread}: Props) {
     } else if (drawing) {
       navigation.navigate('Drawing', {drawingId: drawing.id});
     } else {
-      dialogs.showToast("That drawing isn't here any more.");
+      dialogs.showErrorToast("That drawing isn't here any more.");
     }
   }
 

@@ -1,19 +1,17 @@
 import {faBan} from '@fortawesome/free-solid-svg-icons/faBan';
-import {faCircleExclamation} from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import {faUserShield} from '@fortawesome/free-solid-svg-icons/faUserShield';
 import {useNavigation} from '@react-navigation/native';
-import {ERROR_MESSAGES} from '../../../lib/Helpers/errorMessageHelper';
 import {useIsAdmin, useMember} from '../../../lib/Hooks/useViewer';
 import {version} from '../../../package.json';
 import AppText from '../../Controls/AppText';
 import Avatar from '../../Controls/Avatar';
-import Callout from '../../Controls/Callout';
 import ListGroup from '../../Controls/ListGroup';
 import ListRow from '../../Controls/ListRow';
 import Screen from '../../Controls/Screen';
 import ScreenHeader from '../../Controls/ScreenHeader';
 import ScreenScrollView from '../../Controls/ScreenScrollView';
+import SuspensionNotice from '../../Controls/SuspensionNotice';
 import DataExportRow from './DataExportRow';
 import HabitSettings from './HabitSettings';
 import PoliciesRow from './PoliciesRow';
@@ -28,11 +26,7 @@ export default function SettingsScreen() {
     <Screen header={<ScreenHeader title="Settings" />}>
       <ScreenScrollView>
         {member.isSuspended ? (
-          <Callout
-            icon={faCircleExclamation}
-            tone="warning"
-            title={ERROR_MESSAGES.account_suspended}
-          />
+          <SuspensionNotice />
         ) : (
           <>
             <ListGroup>

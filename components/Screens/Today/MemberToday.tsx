@@ -1,6 +1,8 @@
 import {useProgressRefresh, useToday} from '../../../lib/Hooks/useToday';
+import {useMember} from '../../../lib/Hooks/useViewer';
 import QueryFallback from '../../Controls/QueryFallback';
 import ScreenScrollView from '../../Controls/ScreenScrollView';
+import SuspensionNotice from '../../Controls/SuspensionNotice';
 import ReminderOffer from '../Settings/ReminderOffer';
 import TimeZoneOffer from '../Settings/TimeZoneOffer';
 import CalendarCard from './CalendarCard';
@@ -10,6 +12,7 @@ import QueuedUploadList from './QueuedUploadList';
 import StreakCard from './StreakCard';
 
 export default function MemberToday() {
+  const {isSuspended} = useMember();
   const refreshProgress = useProgressRefresh();
   const {data: today, error, refetch} = useToday();
 
@@ -27,6 +30,7 @@ export default function MemberToday() {
   }
   return (
     <ScreenScrollView onRefresh={refreshProgress}>
+      {isSuspended && <SuspensionNotice />}
       <StreakCard today={today} />
       <QueuedUploadList />
       <TimeZoneOffer />

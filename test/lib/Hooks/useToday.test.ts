@@ -1,4 +1,5 @@
 import {act, renderHook, waitFor} from '@testing-library/react-native';
+import {useRefreshOnDateChange} from '../../../lib/Hooks/useRefreshOnDateChange';
 import {useToday} from '../../../lib/Hooks/useToday';
 import {createWrapper} from '../../support/renderScreen';
 import {createTestServices} from '../../support/testServices';
@@ -6,12 +7,19 @@ import {buildToday} from '../../support/todayResponses';
 
 const ROUTE = 'GET /me/today';
 
-/** Mounts the hook twice, as two screens do, and waits for Wednesday's response. */
+/** Runs the app-wide refresh and two observers, as two screens do. */
+function useTodayAsInApp() {
+  useRefreshOnDateChange();
+  useToday();
+  return useToday().data;
+}
+
+/** Waits for Wednesday's response. */
 async function renderTodayHook() {
   const services = await createTestServices({
     handlers: {[ROUTE]: () => buildToday({postDates: ['2027-01-13']})},
   });
-  const {result} = renderHook(() => [useToday().data, useToday().data][0], {
+  const {result} = renderHook(useTodayAsInApp, {
     wrapper: createWrapper(services),
   });
   await waitFor(() => expect(result.current?.hasPostedToday).toBe(true));
