@@ -66,6 +66,7 @@ async def test_serve_refuses_the_unedited_sample_settings(run_command, tmp_path)
     ("overrides", "expected_message"),
     [
         ({"SECRET_KEY": "short-secret"}, "SECRET_KEY: Value should have at least 32"),
+        ({"DATABASE_POOL_SIZE": 1}, "DATABASE_POOL_SIZE: Input should be greater than or equal"),
         ({"S3_BUCKET": "drawings"}, "S3 storage also requires S3_ENDPOINT"),
     ],
 )

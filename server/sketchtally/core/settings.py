@@ -20,7 +20,8 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     """Every server setting. sample.env describes each one."""
 
-    database_pool_size: PositiveInt = 10
+    # Removing a drawing uses two connections at once.
+    database_pool_size: Annotated[int, Field(ge=2)] = 10
 
     secret_key: Annotated[SecretStr, Field(min_length=32)]
     public_url: HttpUrl

@@ -39,8 +39,8 @@ class DrawingUpdate(Schema):
     caption: Caption | None = None
 
 
-class DrawingResponse(Schema):
-    """`themeMonth` is null unless this is a theme post; `themeTitle` also in a free-draw month."""
+class DrawingContent(Schema):
+    """The fields of a drawing that members' and admins' responses share."""
 
     id: UUID
     title: str
@@ -50,13 +50,18 @@ class DrawingResponse(Schema):
     width: int
     height: int
     average_color: str
+    status: ContentStatus
+
+
+class DrawingResponse(DrawingContent):
+    """`themeMonth` is null unless this is a theme post; `themeTitle` also in a free-draw month."""
+
     local_date: date
     theme_month: Month | None
     theme_title: str | None
     like_count: int
     comment_count: int
     is_liked: bool
-    status: ContentStatus
     created_at: datetime
     artist: MemberSummary
 

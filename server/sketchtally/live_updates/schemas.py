@@ -24,7 +24,7 @@ class ReadyMessage(Schema):
 
 
 class HeartbeatMessage(Schema):
-    """Sent on an idle connection, so that the client can detect a dead one."""
+    """Sent periodically, so that the client can detect a half-open connection."""
 
     type: Literal["heartbeat"] = "heartbeat"
 

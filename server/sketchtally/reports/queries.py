@@ -9,6 +9,7 @@ from sqlalchemy.orm import aliased
 from sketchtally.core.media_urls import build_media_url
 from sketchtally.core.pagination import AnyRow, AnySelect, KeysetQuery, Page
 from sketchtally.core.sql_json import build_json_object
+from sketchtally.drawings.schemas import DrawingContent
 from sketchtally.models.comment import Comment
 from sketchtally.models.drawing import Drawing
 from sketchtally.models.moderation_action import ModerationAction, ModerationActionType
@@ -17,7 +18,6 @@ from sketchtally.models.user import User
 from sketchtally.reports.schemas import (
     MAX_LISTED_REPORT_COUNT,
     ModerationActionResponse,
-    ReportedDrawing,
     ReportedMember,
     ReportGroup,
     ReportQueuePage,
@@ -26,7 +26,7 @@ from sketchtally.reports.schemas import (
 _related_report = aliased(Report)
 _reporter, _admin, _undoing_admin = aliased(User), aliased(User), aliased(User)
 _DRAWING_COLUMNS_BY_FIELD = {
-    name: getattr(Drawing, name).label(f"drawing_{name}") for name in ReportedDrawing.model_fields
+    name: getattr(Drawing, name).label(f"drawing_{name}") for name in DrawingContent.model_fields
 }
 
 

@@ -7,7 +7,7 @@ from pydantic import Field
 from sketchtally.core.pagination import Page
 from sketchtally.core.schemas import Schema
 from sketchtally.core.text import UserText
-from sketchtally.models.base import ContentStatus
+from sketchtally.drawings.schemas import DrawingContent
 from sketchtally.models.moderation_action import ModerationActionType
 from sketchtally.models.report import REASON_MAX_LENGTH, ReportStatus, ReportTargetType
 from sketchtally.users.schemas import MemberSummary
@@ -42,23 +42,11 @@ class ReportedMember(MemberSummary):
     is_suspended: bool
 
 
-class ReportedDrawing(Schema):
-    id: UUID
-    title: str
-    caption: str
-    image_key: str
-    thumbnail_key: str
-    width: int
-    height: int
-    average_color: str
-    status: ContentStatus
-
-
 class ReportedTarget(Schema):
     target_type: ReportTargetType
     target_id: UUID
     member: ReportedMember = Field(description="The reported member, or the content's owner.")
-    drawing: ReportedDrawing | None = Field(description="For a comment, the drawing it is on.")
+    drawing: DrawingContent | None = Field(description="For a comment, the drawing it is on.")
     comment_body: str | None
     report_count: int
     reports: list[ReportSummary] = Field(description=f"The {MAX_LISTED_REPORT_COUNT} oldest.")

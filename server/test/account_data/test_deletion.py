@@ -14,7 +14,7 @@ from test.support.api.auth import build_auth_headers, sign_in
 from test.support.api.community import list_notices
 from test.support.api.drawings import get_drawing, post_drawing, send_drawing
 from test.support.api.members import delete_account, send_account_deletion
-from test.support.api.responses import get_error
+from test.support.api.responses import get_error, get_json
 from test.support.rows import count_rows, insert_theme_posts
 
 USER_REFERENCES = {
@@ -171,11 +171,11 @@ async def test_other_members_notices_omit_the_deleted_member(referenced_member, 
 
 async def test_deleted_member_is_not_eligible_for_the_draw(referenced_member, admin, session):
     await insert_theme_posts(session, referenced_member, list_month_weekdays(date(2026, 12, 1)))
-    assert (await admin.client.get("/admin/draws/2026-12")).json()["eligibleCount"] == 1
+    assert (await get_json(admin.client, "/admin/draws/2026-12"))["eligibleCount"] == 1
 
     await delete_account(referenced_member)
 
-    assert (await admin.client.get("/admin/draws/2026-12")).json()["eligibleCount"] == 0
+    assert (await get_json(admin.client, "/admin/draws/2026-12"))["eligibleCount"] == 0
 
 
 async def test_members_who_interacted_can_be_deleted_simultaneously(

@@ -58,12 +58,17 @@ async def test_export_holds_each_drawing_at_full_size(member, image_store):
     assert archive.read(record["file"]) == image_store.images[drawing["imageKey"]]
 
 
-async def test_export_holds_the_profile_and_avatar(referenced_member, image_store):
+async def test_export_holds_the_profile(referenced_member):
+    profile = read_document(await download_archive(referenced_member), "profile.json")
+
+    assert (profile["email"], profile["bio"]) == (referenced_member.email, PERSONAL_TEXT)
+
+
+async def test_export_holds_the_avatar(referenced_member, image_store):
     archive = await download_archive(referenced_member)
 
-    profile = read_document(archive, "profile.json")
-    assert (profile["email"], profile["bio"]) == (referenced_member.email, PERSONAL_TEXT)
-    assert archive.read("avatar.jpg") == image_store.images[profile["avatarKey"]]
+    avatar_key = read_document(archive, "profile.json")["avatarKey"]
+    assert archive.read("avatar.jpg") == image_store.images[avatar_key]
 
 
 @pytest.mark.parametrize(

@@ -4,7 +4,7 @@ import pytest
 
 from sketchtally.auth.dependencies import ActiveMember, Admin, Member, OptionalViewer
 from sketchtally.models.user import Role
-from test.support.api.responses import get_error
+from test.support.api.responses import get_error, get_json
 
 
 @pytest.fixture(autouse=True)
@@ -27,7 +27,7 @@ def add_test_routes(app):
 
 
 async def test_optional_viewer_is_none_for_a_visitor(client):
-    assert (await client.get("/test/optional")).json() is None
+    assert await get_json(client, "/test/optional") is None
 
 
 async def test_optional_viewer_refuses_an_invalid_token(client):
@@ -52,13 +52,19 @@ async def test_member_route_requires_a_handle(create_member):
     assert get_error(response) == (403, "handle_required")
 
 
-async def test_suspended_member_can_read_but_not_write(suspended_member):
+async def test_suspended_member_can_read(suspended_member):
     assert (await suspended_member.client.get("/test/member")).status_code == 200
-    assert (await suspended_member.client.post("/test/write")).json()["code"] == "account_suspended"
+
+
+async def test_suspended_member_cannot_write(suspended_member):
+    assert get_error(await suspended_member.client.post("/test/write")) == (
+        403,
+        "account_suspended",
+    )
 
 
 async def test_admin_route_requires_the_role(member, admin):
-    assert (await member.client.get("/test/admin")).json()["code"] == "admin_required"
+    assert get_error(await member.client.get("/test/admin")) == (403, "admin_required")
     assert (await admin.client.get("/test/admin")).status_code == 200
 
 

@@ -40,13 +40,18 @@ async def test_completion_grants_the_achievement(completed_challenge, session):
     assert await has_completion_achievement(session)
 
 
-async def test_lowering_the_target_to_the_progress_completes_it(member, session):
+@pytest.fixture
+async def challenge_with_lowered_target(member):
     challenge = await create_challenge(member, target=3)
     await post_to_challenges(member, challenge)
+    return (await update_challenge(member, challenge, target=1)).json()
 
-    response = await update_challenge(member, challenge, target=1)
 
-    assert response.json()["status"] == "completed"
+async def test_lowering_the_target_to_the_progress_completes_it(challenge_with_lowered_target):
+    assert challenge_with_lowered_target["status"] == "completed"
+
+
+async def test_lowering_the_target_grants_the_achievement(challenge_with_lowered_target, session):
     assert await has_completion_achievement(session)
 
 

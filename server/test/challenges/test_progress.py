@@ -1,9 +1,5 @@
 from datetime import timedelta
 
-from sqlalchemy import update
-
-from sketchtally.models.base import ContentStatus
-from sketchtally.models.drawing import Drawing
 from test.support.api.challenges import (
     create_challenge,
     get_challenge,
@@ -12,6 +8,7 @@ from test.support.api.challenges import (
     update_challenge,
 )
 from test.support.api.drawings import delete_drawing
+from test.support.api.moderation import remove_drawing
 
 
 async def test_count_challenge_counts_every_drawing(member):
@@ -51,12 +48,11 @@ async def test_deleted_drawing_stops_counting(member):
     assert await get_challenge(member, challenge) == challenge
 
 
-async def test_removed_drawing_stops_counting(member, session):
+async def test_removed_drawing_stops_counting(member, admin):
     challenge = await create_challenge(member)
-    (await post_to_challenges(member, challenge)).raise_for_status()
+    drawing = (await post_to_challenges(member, challenge)).json()
 
-    await session.execute(update(Drawing).values(status=ContentStatus.REMOVED))
-    await session.commit()
+    await remove_drawing(admin, drawing)
 
     assert await get_challenge(member, challenge) == challenge
 

@@ -24,7 +24,14 @@ async def test_comment_increments_the_count(client, member, drawing):
     assert (await get_drawing(client, drawing))["commentCount"] == 1
 
 
-async def test_body_is_trimmed_and_crlf_becomes_lf(member, drawing):
+async def test_repeated_request_does_not_increment_the_count(client, member, drawing):
+    for _ in range(2):
+        await create_comment(member, drawing, clientRequestId="request-1")
+
+    assert (await get_drawing(client, drawing))["commentCount"] == 1
+
+
+async def test_whitespace_in_the_body_is_normalized(member, drawing):
     comment = await create_comment(member, drawing, "  nice\r\nlines \n")
 
     assert comment["body"] == "nice\nlines"

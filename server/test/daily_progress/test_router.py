@@ -2,6 +2,7 @@ from datetime import date
 
 from sketchtally.core.dates import list_month_weekdays
 from test.support.api.members import find_day, get_streaks, get_today
+from test.support.api.responses import get_json
 from test.support.dates import list_days, list_january_dates
 from test.support.rows import build_theme, insert_theme_posts
 
@@ -108,7 +109,7 @@ async def test_calendar_lists_an_earlier_month(session, create_member):
     member = await create_member(joined_on=date(2026, 12, 3))
     await insert_theme_posts(session, member, [date(2026, 12, 3)])
 
-    calendar = (await member.client.get("/me/calendar/2026-12")).json()
+    calendar = await get_json(member.client, "/me/calendar/2026-12")
 
     assert (calendar["postedWeekdayCount"], calendar["monthWeekdayCount"]) == (1, 23)
     assert [day["state"] for day in calendar["days"][1:5]] == [
@@ -122,7 +123,7 @@ async def test_calendar_lists_an_earlier_month(session, create_member):
 async def test_calendar_omits_the_posts_of_other_members(session, member, other_member):
     await insert_theme_posts(session, other_member, [date(2026, 12, 3)])
 
-    calendar = (await member.client.get("/me/calendar/2026-12")).json()
+    calendar = await get_json(member.client, "/me/calendar/2026-12")
 
     assert find_day(calendar, "2026-12-03")["state"] == "missed"
 

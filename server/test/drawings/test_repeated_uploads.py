@@ -15,10 +15,8 @@ async def test_repeats_after_lost_response_create_nothing(member, session, image
     }
     statuses = [(await send_drawing(member, **fields)).status_code for _ in range(3)]
     assert statuses == [201, 200, 200]
-    assert (await count_rows(session, Drawing), await count_rows(session, ChallengeDrawing)) == (
-        1,
-        1,
-    )
+    assert await count_rows(session, Drawing) == 1
+    assert await count_rows(session, ChallengeDrawing) == 1
     assert len(image_store.images) == 2
 
 

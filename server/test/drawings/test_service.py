@@ -4,7 +4,7 @@ import pytest
 
 from sketchtally.models.theme_post import ThemePost
 from test.support.api.drawings import send_drawing
-from test.support.api.responses import get_error
+from test.support.api.responses import get_error, get_json
 from test.support.rows import count_rows
 
 
@@ -14,7 +14,7 @@ def drawing_url(drawing):
 
 
 async def test_visitor_reads_drawing(client, drawing, drawing_url):
-    assert (await client.get(drawing_url)).json().items() <= drawing.items()
+    assert (await get_json(client, drawing_url)).items() <= drawing.items()
 
 
 @pytest.mark.parametrize("method", ["GET", "PATCH", "DELETE"])
@@ -26,7 +26,7 @@ async def test_absent_drawing_is_not_found(artist, method):
 async def test_update_changes_only_given_fields(artist, client, drawing_url):
     updated = (await artist.client.patch(drawing_url, json={"caption": " Pencil "})).json()
     assert (updated["title"], updated["caption"]) == ("After the rain", "Pencil")
-    assert (await client.get(drawing_url)).json() == updated
+    assert await get_json(client, drawing_url) == updated
 
 
 async def test_update_can_clear_title(artist, drawing_url):

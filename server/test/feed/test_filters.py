@@ -4,7 +4,7 @@ from sketchtally.models.base import ContentStatus
 from sketchtally.models.like import Like
 from test.support.api.community import block_member
 from test.support.api.drawings import list_titles
-from test.support.api.responses import get_json
+from test.support.api.responses import get_json, list_items
 from test.support.rows import build_drawing, build_theme
 
 FILTERS = ["today", "month", "all"]
@@ -100,13 +100,18 @@ async def test_is_liked_is_specific_to_the_viewer(client, member, other_member, 
     assert [page["items"][0]["isLiked"] for page in pages] == [True, False, False]
 
 
-async def test_drawing_names_its_artist_and_theme(client, member, insert_rows):
-    await insert_rows(build_theme("2027-01", title="Things that grow"), build_drawing(member))
+async def test_drawing_names_its_artist(client, artist, drawing):
+    [item] = await list_items(client, "/feed")
 
-    [drawing] = (await get_json(client, "/feed"))["items"]
+    assert item["artist"] == {"id": str(artist.id), "handle": artist.handle, "avatarUrl": None}
 
-    assert drawing["artist"] == {"id": str(member.id), "handle": member.handle, "avatarUrl": None}
-    assert drawing["themeTitle"] == "Things that grow"
+
+async def test_drawing_names_its_theme(client, drawing, insert_rows):
+    await insert_rows(build_theme("2027-01", title="Things that grow"))
+
+    [item] = await list_items(client, "/feed")
+
+    assert item["themeTitle"] == "Things that grow"
 
 
 @pytest.mark.parametrize(

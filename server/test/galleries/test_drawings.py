@@ -3,7 +3,7 @@ import pytest
 from sketchtally.models.base import ContentStatus
 from test.support.api.community import block_member
 from test.support.api.drawings import list_titles
-from test.support.api.responses import get_json
+from test.support.api.responses import get_json, list_items
 from test.support.rows import build_drawing
 
 
@@ -38,7 +38,7 @@ async def test_only_the_owner_receives_a_removed_drawing(
 ):
     await insert_rows(build_drawing(member, status=ContentStatus.REMOVED))
 
-    [drawing] = (await get_json(member.client, path))["items"]
+    [drawing] = await list_items(member.client, path)
 
     assert drawing["status"] == "removed"
     assert await list_titles(other_member.client, path) == []

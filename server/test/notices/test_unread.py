@@ -54,10 +54,15 @@ async def test_summary_carries_an_unread_prize_win(artist, prize_notice):
     assert summary["unreadPrizeWin"] == {"noticeId": str(prize_notice.id), "month": "2026-12"}
 
 
-async def test_read_prize_win_leaves_the_summary_and_stays_listed(artist, prize_notice):
+async def test_read_prize_win_leaves_the_summary(artist, prize_notice):
     await artist.client.post(f"/me/notices/{prize_notice.id}/read")
 
     assert await get_notice_summary(artist) == {"unreadCount": 0, "unreadPrizeWin": None}
+
+
+async def test_read_prize_win_stays_listed(artist, prize_notice):
+    await artist.client.post(f"/me/notices/{prize_notice.id}/read")
+
     assert [notice["readAt"] for notice in await list_notices(artist)] == ["2027-01-13T12:00:00Z"]
 
 

@@ -7,7 +7,7 @@ from sketchtally.core.dependencies import DatabaseSession
 from sketchtally.main import create_app
 from sketchtally.users.locking import lock_user
 from test.support.api.drawings import send_drawing
-from test.support.api.responses import get_error
+from test.support.api.responses import get_error, list_items
 from test.support.clients import create_client
 
 GET_BACKEND_PID = text("SELECT pg_backend_pid()")
@@ -44,7 +44,7 @@ async def test_connection_dropped_during_a_post_loses_and_duplicates_nothing(
 
     assert (await first_attempt).status_code == 503
     assert (await send_drawing(member, clientUploadId="upload-1")).status_code == 201
-    [drawing] = (await member.client.get("/feed")).json()["items"]
+    [drawing] = await list_items(member.client, "/feed")
     assert image_store.images.keys() == {drawing["imageKey"], drawing["thumbnailKey"]}
 
 

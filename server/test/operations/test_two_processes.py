@@ -9,7 +9,7 @@ from pathlib import Path
 import pytest
 from websockets.asyncio.client import connect
 
-from test.support.api.auth import build_auth_headers, receive_code, sign_out, verify_code
+from test.support.api.auth import build_auth_headers, receive_code, sign_in, sign_out, verify_code
 from test.support.api.drawings import post_drawing
 from test.support.server_process import run_server_process
 
@@ -23,9 +23,16 @@ async def clients(environment, tmp_path):
         yield first_server.client, second_server.client
 
 
-async def test_codes_and_sessions_are_shared(clients, inbox):
+async def test_codes_are_shared(clients, inbox):
     first_client, second_client = clients
-    tokens = (await verify_code(second_client, await receive_code(first_client, inbox))).json()
+    code = await receive_code(first_client, inbox)
+
+    assert (await verify_code(second_client, code)).status_code == 200
+
+
+async def test_sessions_are_shared(clients, inbox):
+    first_client, second_client = clients
+    tokens = await sign_in(second_client, inbox)
     headers = build_auth_headers(tokens)
     assert (await first_client.get("/me", headers=headers)).status_code == 200
 

@@ -13,6 +13,7 @@ import pytest
 from dev.database import create_temporary_database
 from test.support.api.auth import build_auth_headers, sign_in
 from test.support.api.drawings import build_request_options
+from test.support.api.responses import get_json
 from test.support.server_process import build_script_command, run_server_process
 
 PROJECT_DIRECTORY = Path(__file__).parents[2]
@@ -72,7 +73,7 @@ async def test_installed_wheel_serves_a_sign_in_and_a_post(installed_server, inb
     client = installed_server.client
     client.headers.update(build_auth_headers(await sign_in(client, inbox)))
     await client.post("/me/handle", json={"handle": "ink", "timeZone": "UTC"})
-    local_date = (await client.get("/me/today")).json()["localDate"]
+    local_date = (await get_json(client, "/me/today"))["localDate"]
 
     drawing = (await client.post(**build_request_options(local_date))).json()
 

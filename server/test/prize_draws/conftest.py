@@ -3,6 +3,7 @@ from datetime import date
 import pytest
 
 from sketchtally.core.dates import list_month_weekdays
+from test.support.api.responses import get_json
 from test.support.rows import insert_theme_posts
 
 
@@ -34,6 +35,6 @@ def run_draw(admin):
 @pytest.fixture
 def get_draw(admin):
     async def get_draw():
-        return (await admin.client.get("/admin/draws/2026-12")).json()
+        return await get_json(admin.client, "/admin/draws/2026-12")
 
     return get_draw

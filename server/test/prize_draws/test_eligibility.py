@@ -2,7 +2,9 @@ from datetime import date
 
 import pytest
 
-from sketchtally.core.dates import list_month_days
+from sketchtally.core.dates import list_month_days, list_month_weekdays
+from test.support.api.drawings import post_on_dates
+from test.support.api.moderation import remove_drawing, undo_action
 from test.support.api.responses import list_pages
 from test.support.rows import build_drawing, insert_theme_posts
 
@@ -52,3 +54,22 @@ async def test_drawing_count_has_the_visible_drawings_of_the_month(
     [[item]] = await list_pages(admin.client, PATH)
 
     assert item["drawingCount"] == 1
+
+
+@pytest.fixture
+async def removal_action_id(session, clock, member, admin):
+    """The removal of one drawing in a month that `member` completed."""
+    *earlier_weekdays, last_weekday = list_month_weekdays(date(2026, 12, 1))
+    await insert_theme_posts(session, member, earlier_weekdays)
+    [drawing] = await post_on_dates(member, clock, [last_weekday])
+    return await remove_drawing(admin, drawing)
+
+
+async def test_removal_of_a_weekdays_drawing_ends_eligibility(removal_action_id, get_draw):
+    assert (await get_draw())["eligibleCount"] == 0
+
+
+async def test_undoing_the_removal_restores_eligibility(removal_action_id, admin, get_draw):
+    await undo_action(admin, removal_action_id)
+
+    assert (await get_draw())["eligibleCount"] == 1

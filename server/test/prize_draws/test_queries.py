@@ -1,12 +1,12 @@
 from datetime import date
 
 from test.support.api.members import delete_account
-from test.support.api.responses import list_pages
+from test.support.api.responses import get_json, list_pages
 from test.support.rows import build_theme, insert_theme_posts
 
 
 async def get_overview(member):
-    return (await member.client.get("/me/prize-draw")).json()
+    return await get_json(member.client, "/me/prize-draw")
 
 
 async def test_months_since_the_first_post_are_listed_with_their_state(

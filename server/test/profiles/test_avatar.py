@@ -9,7 +9,7 @@ from test.support.image_files import (
 )
 
 
-async def test_avatar_is_cropped_and_served_to_visitors(member, client):
+async def test_visitor_receives_the_cropped_avatar(member, client):
     crop_rect = json.dumps({"x": 0, "y": 0, "width": 40, "height": 40})
 
     profile = (await upload_avatar(member, build_jpeg(), cropRect=crop_rect)).json()

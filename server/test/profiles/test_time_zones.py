@@ -1,8 +1,10 @@
 import pytest
 
+from test.support.api.responses import list_items
+
 
 async def get_offsets_by_name(client):
-    items = (await client.get("/time-zones")).json()["items"]
+    items = await list_items(client, "/time-zones")
     return {item["name"]: item["utcOffsetMinutes"] for item in items}
 
 
@@ -23,7 +25,7 @@ async def test_list_has_current_names_and_no_aliases(client):
 
 
 async def test_zone_names_its_country_and_region(client):
-    items = (await client.get("/time-zones")).json()["items"]
+    items = await list_items(client, "/time-zones")
 
     [zone] = [item for item in items if item["name"] == "America/New_York"]
     assert (zone["countryName"], zone["comment"]) == ("United States", "Eastern (most areas)")

@@ -57,7 +57,7 @@ async def test_drawing_page_has_a_link_preview(client, artist, insert_rows):
     )
 
 
-async def test_gallery_page_ignores_letter_case_and_links_to_the_app(client, artist):
+async def test_gallery_page_links_to_the_app_with_the_stored_handle(client, artist):
     assert 'href="sketchtally://u/Moss_Ink"' in (await client.get("/u/moss_ink")).text
 
 

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from test.support.api.community import block_member
 from test.support.api.moderation import create_report, list_actions, list_queue, moderate_target
-from test.support.api.responses import list_pages
+from test.support.api.responses import get_json, list_pages
 
 
 async def test_reports_on_one_target_form_one_group(member, other_member, admin, drawing, clock):
@@ -10,7 +10,7 @@ async def test_reports_on_one_target_form_one_group(member, other_member, admin,
     clock.advance_time(timedelta(minutes=1))
     await create_report(other_member, "drawing", drawing["id"], "Copied")
 
-    page = (await admin.client.get("/admin/reports")).json()
+    page = await get_json(admin.client, "/admin/reports")
 
     [group] = page["items"]
     assert [report["reason"] for report in group["reports"]] == ["Spam", "Copied"]

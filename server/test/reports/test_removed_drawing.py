@@ -5,7 +5,7 @@ import pytest
 from test.support.api.community import like_drawing, list_notice_types
 from test.support.api.drawings import get_drawing
 from test.support.api.moderation import list_actions, remove_comment, remove_drawing
-from test.support.api.responses import list_items
+from test.support.api.responses import get_json, list_items
 
 
 @pytest.fixture
@@ -45,7 +45,7 @@ async def test_previous_url_is_not_found(member, removed_drawing, path_template)
 
 
 async def test_gallery_counts_omit_the_drawing(member, removed_drawing):
-    stats = (await member.client.get("/users/artist")).json()["stats"]
+    stats = (await get_json(member.client, "/users/artist"))["stats"]
 
     assert (stats["drawingCount"], stats["receivedLikeCount"], stats["currentStreak"]) == (0, 0, 0)
 

@@ -53,6 +53,11 @@ async def test_reinstated_member_can_post(admin, artist):
     await undo_action(admin, await moderate_target(admin, "member", artist.id))
 
     assert (await send_drawing(artist)).status_code == 201
+
+
+async def test_reinstated_member_is_not_listed_as_suspended(admin, artist):
+    await undo_action(admin, await moderate_target(admin, "member", artist.id))
+
     assert await list_suspended_handles(admin) == []
 
 

@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from test.support.api.drawings import post_drawing
-from test.support.api.responses import get_error
+from test.support.api.responses import get_error, get_json
 from test.support.api.themes import send_theme
 from test.support.image_files import (
     METADATA_MARKER,
@@ -28,7 +28,7 @@ async def test_created_theme_is_public(admin, client):
     response = await send_theme(admin)
 
     assert response.status_code == 201
-    assert (await client.get("/themes/2027-01")).json() == response.json()
+    assert await get_json(client, "/themes/2027-01") == response.json()
 
 
 async def test_pasted_ideas_are_stored_as_a_list(admin):
@@ -69,7 +69,7 @@ async def test_second_theme_for_a_month_changes_nothing(admin, client):
     response = await send_theme(admin, title="Another")
 
     assert get_error(response) == (409, "theme_month_taken")
-    assert (await client.get("/themes/2027-01")).json()["title"] == "Things that grow"
+    assert (await get_json(client, "/themes/2027-01"))["title"] == "Things that grow"
 
 
 async def test_theme_created_mid_month_includes_earlier_posts(admin, member):
@@ -84,17 +84,17 @@ async def test_theme_created_mid_month_includes_earlier_posts(admin, member):
 async def test_admin_list_includes_future_themes(admin):
     await send_theme(admin, month="2027-06")
 
-    page = (await admin.client.get("/admin/themes")).json()
+    page = await get_json(admin.client, "/admin/themes")
 
     assert [theme["month"] for theme in page["items"]] == ["2027-06"]
 
 
 async def test_update_keeps_the_fields_it_omits(admin, client, theme_path):
-    theme = (await client.get("/themes/2027-01")).json()
+    theme = await get_json(client, "/themes/2027-01")
 
     await admin.client.patch(theme_path, json={"title": "Roots"})
 
-    assert (await client.get("/themes/2027-01")).json() == theme | {"title": "Roots"}
+    assert await get_json(client, "/themes/2027-01") == theme | {"title": "Roots"}
 
 
 async def test_empty_text_clears_the_prize_and_the_ideas(admin, theme_path):

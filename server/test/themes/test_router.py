@@ -1,3 +1,4 @@
+from test.support.api.responses import get_json
 from test.support.rows import build_theme
 
 
@@ -38,14 +39,14 @@ async def test_theme_is_public_once_its_month_begins_in_any_time_zone(client, cl
 async def test_list_has_current_and_past_themes_newest_first(client, insert_rows):
     await insert_rows(*map(build_theme, ["2026-12", "2027-02", "2027-01"]))
 
-    page = (await client.get("/themes")).json()
+    page = await get_json(client, "/themes")
 
     assert [theme["month"] for theme in page["items"]] == ["2027-01", "2026-12"]
 
 
 async def test_list_continues_after_the_cursor(client, insert_rows):
     await insert_rows(*(build_theme(f"{year}-01") for year in range(2007, 2028)))
-    first_page = (await client.get("/themes")).json()
+    first_page = await get_json(client, "/themes")
 
     page = (await client.get("/themes", params={"cursor": first_page["nextCursor"]})).json()
 

@@ -4,6 +4,7 @@ from collections import Counter
 import pytest
 
 from test.support.api.challenges import CHALLENGE_FIELDS
+from test.support.api.responses import list_items
 
 pytestmark = pytest.mark.parametrize(
     ("path_template", "fields"),
@@ -37,7 +38,7 @@ async def test_concurrent_repeats_create_one_row(member, send_creation, path):
     responses = await asyncio.gather(*(send_creation(member, "request-1") for _ in range(8)))
 
     assert Counter(response.status_code for response in responses) == {201: 1, 200: 7}
-    assert len((await member.client.get(path)).json()["items"]) == 1
+    assert len(await list_items(member.client, path)) == 1
 
 
 @pytest.mark.parametrize("request_ids", [("request-1", "request-2"), (None, None)])

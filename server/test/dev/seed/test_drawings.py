@@ -12,7 +12,7 @@ from sketchtally.core.dates import get_local_date
 from sketchtally.models.drawing import Drawing
 from sketchtally.models.theme_post import ThemePost
 from sketchtally.streaks.service import get_streak_summary, select_month_completers
-from test.support.api.responses import get_json
+from test.support.api.responses import get_json, list_items
 
 at_boundary_times = pytest.mark.parametrize(
     "seed_time",
@@ -82,7 +82,7 @@ async def test_each_drawing_has_its_own_image_files(session, image_store, contex
 
 
 async def test_no_image_repeats_within_three_feed_rows(client, image_store, context):
-    drawings = (await get_json(client, "/feed"))["items"]
+    drawings = await list_items(client, "/feed")
     images = [await image_store.read_image(drawing["thumbnailKey"]) for drawing in drawings]
 
     assert len(images) == 20

@@ -16,12 +16,14 @@ async def unlike_drawing(member, drawing):
     return response.raise_for_status().json()
 
 
-async def send_comment(member, drawing, body="nice lines"):
-    return await member.client.post(f"/drawings/{drawing['id']}/comments", json={"body": body})
+async def send_comment(member, drawing, body="nice lines", **fields):
+    return await member.client.post(
+        f"/drawings/{drawing['id']}/comments", json={"body": body} | fields
+    )
 
 
-async def create_comment(member, drawing, body="nice lines"):
-    return (await send_comment(member, drawing, body)).raise_for_status().json()
+async def create_comment(member, drawing, body="nice lines", **fields):
+    return (await send_comment(member, drawing, body, **fields)).raise_for_status().json()
 
 
 async def delete_comment(member, comment):
