@@ -31,14 +31,14 @@ _METRIC_QUERIES = {
         Challenge.user_id == _USER_ID
     ),
 }
+_SELECT_EARNED_CODES = select(UserAchievement.code).where(UserAchievement.user_id == _USER_ID)
+_SELECT_EARNED_TIMES = _SELECT_EARNED_CODES.add_columns(UserAchievement.earned_at)
 _SELECT_METRICS = select(
     *(
         func.coalesce(query.scalar_subquery(), 0).label(metric)
         for metric, query in _METRIC_QUERIES.items()
-    )
-)
-_SELECT_EARNED_TIMES = select(UserAchievement.code, UserAchievement.earned_at).where(
-    UserAchievement.user_id == _USER_ID
+    ),
+    func.array(_SELECT_EARNED_CODES.scalar_subquery()).label("earned_codes"),
 )
 
 
@@ -51,6 +51,7 @@ async def grant_achievements(
         achievement
         for achievement in ACHIEVEMENTS
         if metrics[achievement.metric] >= achievement.target
+        and achievement.code not in metrics["earned_codes"]
     ]
     if not reached:
         return []

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, select, tuple_
+from sqlalchemy import bindparam, delete, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -18,6 +18,13 @@ from sketchtally.models.drawing import Drawing
 from sketchtally.models.user import User
 from sketchtally.users.locking import lock_users
 from sketchtally.users.schemas import MemberSummary, build_member_summary
+
+_BLOCKED_MEMBERS_QUERY = KeysetQuery(
+    select(User.id.label("user_id"), User.handle, User.avatar_key)
+    .join(Block, Block.blocked_id == User.id)
+    .where(Block.blocker_id == bindparam("blocker_id")),
+    sort_columns=[Block.created_at, Block.blocked_id],
+)
 
 
 async def create_block(
@@ -50,15 +57,11 @@ async def list_blocked_members(
     session: AsyncSession, *, blocker_id: UUID, cursor: str | None
 ) -> Page[MemberSummary]:
     """Return the members whom `blocker_id` blocks, most recently blocked first."""
-    statement = (
-        select(User.id.label("user_id"), User.handle, User.avatar_key)
-        .join(Block, Block.blocked_id == User.id)
-        .where(Block.blocker_id == blocker_id)
-    )
-    return await KeysetQuery(statement, sort_columns=[Block.created_at, User.id]).fetch_page(
+    return await _BLOCKED_MEMBERS_QUERY.fetch_page(
         session,
         cursor=cursor,
         build_item=build_member_summary,
+        parameters={"blocker_id": blocker_id},
     )
 
 

@@ -1,7 +1,14 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, CompoundSelect, SQLColumnExpression, select, union_all
+from sqlalchemy import (
+    CheckConstraint,
+    CompoundSelect,
+    Index,
+    SQLColumnExpression,
+    select,
+    union_all,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sketchtally.models.base import Base, UserReference
@@ -9,7 +16,10 @@ from sketchtally.models.base import Base, UserReference
 
 class Block(Base):
     __tablename__ = "blocks"
-    __table_args__ = (CheckConstraint("blocker_id <> blocked_id", name="distinct_members"),)
+    __table_args__ = (
+        CheckConstraint("blocker_id <> blocked_id", name="distinct_members"),
+        Index(None, "blocker_id", "created_at", "blocked_id"),
+    )
 
     blocker_id: Mapped[UserReference] = mapped_column(primary_key=True)
     blocked_id: Mapped[UserReference] = mapped_column(primary_key=True, index=True)

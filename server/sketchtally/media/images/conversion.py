@@ -1,5 +1,6 @@
 """Converts an upload to an upright sRGB JPEG without metadata, and its thumbnail."""
 
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from tempfile import TemporaryFile
 from typing import BinaryIO
@@ -36,9 +37,12 @@ class ConvertedImage:
 
 def convert_image(source: BinaryIO, crop_rect: CropRect | None = None) -> ConvertedImage:
     image = _render_image(source, crop_rect)
-    thumbnail = _scale_down(image, THUMBNAIL_MAX_EDGE)
+    # These two steps take about as long as each other, and both release the GIL.
+    with ThreadPoolExecutor(max_workers=1) as executor:
+        content_future = executor.submit(_encode_jpeg, image, IMAGE_QUALITY, optimize=False)
+        thumbnail = _scale_down(image, THUMBNAIL_MAX_EDGE)
     return ConvertedImage(
-        content=_encode_jpeg(image, IMAGE_QUALITY, optimize=False),
+        content=content_future.result(),
         thumbnail_content=_encode_jpeg(thumbnail, THUMBNAIL_QUALITY, optimize=True),
         width=image.width,
         height=image.height,

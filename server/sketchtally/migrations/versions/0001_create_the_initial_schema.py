@@ -119,6 +119,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_index(
+        op.f("ix_blocks_blocker_id_created_at_blocked_id"),
+        "blocks",
+        ["blocker_id", "created_at", "blocked_id"],
+        unique=False,
+    )
     op.create_table(
         "challenges",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -675,6 +681,7 @@ def downgrade() -> None:
     op.drop_table("drawings")
     op.drop_index(op.f("ix_challenges_user_id_created_at_id"), table_name="challenges")
     op.drop_table("challenges")
+    op.drop_index(op.f("ix_blocks_blocker_id_created_at_blocked_id"), table_name="blocks")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
