@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, select, union, update
+from sqlalchemy import delete, func, select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sketchtally.auth.sessions import end_all_auth_sessions
@@ -27,6 +27,8 @@ from sketchtally.models.user_achievement import UserAchievement
 from sketchtally.notices.service import reset_like_notice_times
 from sketchtally.users.locking import lock_drawings, lock_user
 
+_DELETION_LOCK_KEY = 1
+
 # A row is deleted when one of these columns references the member. Prize draws and the actions
 # that the member took as an admin are absent: they keep referencing the anonymous row.
 _OWNER_COLUMNS = (
@@ -47,6 +49,9 @@ async def delete_account(
     session: AsyncSession, image_store: ImageStore, *, user_id: UUID, current_time: datetime
 ) -> None:
     """Delete a member's data and end their sessions. Image files are deleted after the commit."""
+    # Deletions run one at a time. Two members who block or report each other would otherwise
+    # delete the same rows in opposite order and deadlock.
+    await session.execute(select(func.pg_advisory_xact_lock(_DELETION_LOCK_KEY)))
     user = await lock_user(session, user_id=user_id)
     await _lock_affected_drawings(session, user_id)
     await _delete_likes(session, user_id)
@@ -62,7 +67,7 @@ async def delete_account(
 
 
 async def _lock_affected_drawings(session: AsyncSession, user_id: UUID) -> None:
-    """Lock in one ascending pass, so that two members who liked each other cannot deadlock."""
+    """Lock the drawings that the member posted, liked or commented on, in one ascending pass."""
     drawing_ids = union(
         select(Drawing.id).where(Drawing.user_id == user_id).correlate(None),
         select(Like.drawing_id).where(Like.user_id == user_id),

@@ -10,6 +10,7 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sketchtally.comments.locking import lock_comment
 from sketchtally.core.errors import ConflictError, ErrorCode, ResourceNotFoundError
 from sketchtally.media.store import ImageStore
 from sketchtally.models.moderation_action import ModerationAction, ModerationActionType
@@ -30,7 +31,7 @@ async def resolve_report(
     current_time: datetime,
 ) -> UUID:
     """Resolve every open report on the target of `report_id`, and return the action's id."""
-    report = await _get_with_owner_lock(session, Report, report_id)
+    report = await _get_with_target_lock(session, Report, report_id)
     if report.status is not ReportStatus.OPEN:
         raise ConflictError(
             ErrorCode.REPORT_ALREADY_RESOLVED, f"Report {report_id} is already {report.status}"
@@ -72,7 +73,7 @@ async def undo_action(
     session: AsyncSession, *, action_id: UUID, admin_id: UUID, current_time: datetime
 ) -> None:
     """Reinstate a member, or revert a removal or a dismissal and reopen its reports."""
-    action = await _get_with_owner_lock(session, ModerationAction, action_id)
+    action = await _get_with_target_lock(session, ModerationAction, action_id)
     if action.undone_at is not None:
         return
     if action.type is not ModerationActionType.DISMISS:
@@ -83,10 +84,13 @@ async def undo_action(
     action.undone_at = current_time
 
 
-async def _get_with_owner_lock(session: AsyncSession, model: type[_RowT], row_id: UUID) -> _RowT:
+async def _get_with_target_lock(session: AsyncSession, model: type[_RowT], row_id: UUID) -> _RowT:
     row = await session.get(model, row_id)
     if row is not None:
         await lock_user(session, user_id=row.target_user_id)
+        if row.comment_id:
+            # A comment can be deleted without its author's lock.
+            await lock_comment(session, comment_id=row.comment_id)
         row = await session.get(model, row_id, populate_existing=True)
     if row is None:
         raise ResourceNotFoundError(model.__name__, row_id)

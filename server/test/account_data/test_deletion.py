@@ -7,14 +7,16 @@ from sqlalchemy import func, select
 from sketchtally.core.dates import list_month_weekdays
 from sketchtally.media.deletions import retry_image_deletions
 from sketchtally.models.base import Base
+from sketchtally.models.block import Block
 from sketchtally.models.drawing import Drawing
 from sketchtally.models.user import User
 from test.account_data.helpers import PERSONAL_TEXT, like_and_comment
 from test.support.api.auth import build_auth_headers, sign_in
-from test.support.api.community import list_notices
+from test.support.api.community import block_member, list_notices
 from test.support.api.drawings import get_drawing, post_drawing, send_drawing
 from test.support.api.members import delete_account, send_account_deletion
 from test.support.api.responses import get_error, get_json
+from test.support.locks import wait_until_blocked
 from test.support.rows import count_rows, insert_theme_posts
 
 USER_REFERENCES = {
@@ -190,6 +192,22 @@ async def test_members_who_interacted_can_be_deleted_simultaneously(
     await asyncio.gather(*(delete_account(member) for member in members))
 
     assert await get_counts(client, other_drawing) == (0, 0)
+
+
+async def test_members_who_block_each_other_can_be_deleted_simultaneously(
+    session, member, other_member
+):
+    await block_member(member, other_member)
+    await block_member(other_member, member)
+    # Holding the blocks makes both deletions reach them together.
+    await session.execute(select(Block).with_for_update())
+    deletions = asyncio.gather(delete_account(member), delete_account(other_member))
+    await wait_until_blocked(session, transaction_count=2)
+
+    await session.rollback()
+    await deletions
+
+    assert await count_rows(session, Block) == 0
 
 
 async def test_counts_stay_correct_when_interactions_race_a_deletion(

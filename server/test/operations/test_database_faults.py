@@ -9,6 +9,7 @@ from sketchtally.users.locking import lock_user
 from test.support.api.drawings import send_drawing
 from test.support.api.responses import get_error, list_items
 from test.support.clients import create_client
+from test.support.locks import wait_until_blocked
 
 GET_BACKEND_PID = text("SELECT pg_backend_pid()")
 
@@ -37,7 +38,7 @@ async def test_connection_dropped_during_a_post_loses_and_duplicates_nothing(
     backend_pid = await get_pooled_backend_pid(app)
     await lock_user(session, user_id=member.id)
     first_attempt = asyncio.create_task(send_drawing(member, clientUploadId="upload-1"))
-    await wait_until_blocked(session, backend_pid)
+    await wait_until_blocked(session)
 
     await terminate_backend(session, backend_pid)
     await session.rollback()
@@ -46,12 +47,6 @@ async def test_connection_dropped_during_a_post_loses_and_duplicates_nothing(
     assert (await send_drawing(member, clientUploadId="upload-1")).status_code == 201
     [drawing] = await list_items(member.client, "/feed")
     assert image_store.images.keys() == {drawing["imageKey"], drawing["thumbnailKey"]}
-
-
-async def wait_until_blocked(session, backend_pid):
-    async with asyncio.timeout(30):
-        while not await session.scalar(text("SELECT pg_blocking_pids(:pid)"), {"pid": backend_pid}):
-            pass
 
 
 async def test_failed_commit_is_never_reported_as_a_success(app, client, session):

@@ -1,8 +1,9 @@
 import asyncio
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
+from sketchtally.comments.service import delete_comment
 from test.support.api.members import get_streaks
 from test.support.api.moderation import (
     create_report,
@@ -14,6 +15,7 @@ from test.support.api.moderation import (
     undo_action,
 )
 from test.support.api.responses import get_error, list_items
+from test.support.locks import wait_until_blocked
 
 
 @pytest.mark.parametrize("status", ["actioned", "dismissed"])
@@ -44,6 +46,20 @@ async def test_simultaneous_resolutions_record_one_action(member, admin, drawing
 
     assert set(map(get_error, responses)) == {(200, None), (409, "report_already_resolved")}
     assert len(await list_actions(admin)) == 1
+
+
+@pytest.mark.parametrize("status", ["actioned", "dismissed"])
+async def test_resolution_that_races_the_comments_deletion_is_not_found(
+    session, member, artist, admin, comment, status
+):
+    report_id = await create_report(member, "comment", comment["id"])
+    await delete_comment(session, comment_id=UUID(comment["id"]), user_id=artist.id)
+    resolution_task = asyncio.create_task(resolve_report(admin, report_id, status))
+    await wait_until_blocked(session)
+
+    await session.commit()
+
+    assert get_error(await resolution_task) == (404, "not_found")
 
 
 async def test_unknown_report_is_not_found(admin):
