@@ -69,7 +69,7 @@ test('an empty comment is rejected', async ({app, drawing, member}) => {
 
   await sendComment(app, '  ');
 
-  await expect(app.getText('Write a comment first')).toBeVisible();
+  await expect(app.getText('Write a comment first.')).toBeVisible();
   await expect(app.getButton('Comment, 0 comments')).toBeVisible();
 });
 

@@ -31,7 +31,7 @@ test('a bio of 161 characters is refused at the field', async ({app}) => {
 
   await app.pressButton('Save');
 
-  await expect(app.getText('Too long by 1 character')).toBeVisible();
+  await expect(app.getText('Too long by 1 character.')).toBeVisible();
 });
 
 test('a saved photo replaces the avatar', async ({api, app, page}) => {

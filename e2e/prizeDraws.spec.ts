@@ -61,7 +61,7 @@ test('a typed winner count out of range is explained', async ({api, app}) => {
 
   await app.getField('Winners').fill('6');
 
-  await expect(app.getText('Choose from 1 to 5 winners')).toBeVisible();
+  await expect(app.getText('Choose from 1 to 5 winners.')).toBeVisible();
   await expect(app.getButton('Run draw')).toBeDisabled();
 });
 

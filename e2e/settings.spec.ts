@@ -10,7 +10,7 @@ test.beforeEach(async ({api, app}) => {
 test('each policy opens from the server', async ({app, context}) => {
   await openSettings(app);
   for (const [label, expectedHeading] of [
-    ['Privacy Policy', /privacy/i],
+    ['Privacy policy', /privacy/i],
     ['Terms and community rules', /terms/i],
     ['Prize draw rules', /prize/i],
   ]) {

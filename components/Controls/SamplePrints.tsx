@@ -1,15 +1,24 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import canalHouses from '../../assets/drawings/canal-houses.jpg';
 import lemons from '../../assets/drawings/lemons.jpg';
 import mushrooms from '../../assets/drawings/mushrooms.jpg';
+import {useIsLargeText} from '../../lib/Hooks/useIsLargeText';
 import {spacing} from '../../styles/layout';
 import Print from './Print';
 
-const SHORT_WINDOW_HEIGHT = 700;
+const SHORT_SCREEN_HEIGHT = 700;
+const COMPACT_PRINT_WIDTH = 84;
+const MAX_PRINT_WIDTH = 156;
 
 /** Three fanned-out drawings that illustrate the invitation to join. */
 export default function SamplePrints() {
-  const width = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 84 : 156;
+  const frame = useSafeAreaFrame();
+  const isLargeText = useIsLargeText();
+  const isCompact = isLargeText || frame.height < SHORT_SCREEN_HEIGHT;
+  const width = isCompact
+    ? COMPACT_PRINT_WIDTH
+    : Math.min(MAX_PRINT_WIDTH, frame.width * 0.4);
   const sideWidth = width * 0.84;
   return (
     <View style={styles.row}>

@@ -1,26 +1,22 @@
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import {useForm} from 'react-hook-form';
-import {useStore} from 'zustand';
 import {getHandleConfirmationError} from '../../lib/Helpers/deleteAccountHelper';
 import {getErrorMessage} from '../../lib/Helpers/errorMessageHelper';
+import {useDataExport} from '../../lib/Hooks/useDataExport';
 import {useDeleteAccount} from '../../lib/Hooks/useDeleteAccount';
-import {useServices} from '../../lib/Hooks/useServices';
 import {useMember} from '../../lib/Hooks/useViewer';
 import AppText from '../Controls/AppText';
 import Button from '../Controls/Button';
 import Callout from '../Controls/Callout';
+import DataExportRow from '../Controls/DataExportRow';
 import FormScreen from '../Controls/FormScreen';
 import FormTextField from '../Controls/FormTextField';
 import ListGroup from '../Controls/ListGroup';
-import DataExportRow from '../Screens/Settings/DataExportRow';
 
 export default function DeleteAccountModal() {
   const {handle} = useMember();
   const {error, isPending, mutate} = useDeleteAccount();
-  const isExporting = useStore(
-    useServices().dataExport.store,
-    state => state.status === 'downloading',
-  );
+  const isExporting = useDataExport().state.status === 'downloading';
   const {control, handleSubmit} = useForm({defaultValues: {typedHandle: ''}});
 
   const submitButton = (
@@ -62,7 +58,7 @@ export default function DeleteAccountModal() {
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="done"
-        requiredMessage="Type your handle first"
+        requiredMessage="Type your handle first."
         validateText={text => getHandleConfirmationError(text, handle)}
       />
       <ListGroup title="Want a copy first?">

@@ -65,7 +65,7 @@ export function getTargetError(text: string): string | undefined {
   const target = parseTarget(text);
   return target >= 1 && target <= MAX_CHALLENGE_TARGET
     ? undefined
-    : `Enter a whole number from 1 to ${MAX_CHALLENGE_TARGET}`;
+    : `Enter a whole number from 1 to ${MAX_CHALLENGE_TARGET}.`;
 }
 
 export function getDateRangeError({

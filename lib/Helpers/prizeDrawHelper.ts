@@ -22,8 +22,8 @@ export function getWinnerCountError(
     return undefined;
   }
   return eligibleCount === 1
-    ? 'This draw can have only 1 winner'
-    : `Choose from 1 to ${eligibleCount} winners`;
+    ? 'This draw can have only 1 winner.'
+    : `Choose from 1 to ${eligibleCount} winners.`;
 }
 
 export function describeDraw(draw: PrizeDrawResponse): {

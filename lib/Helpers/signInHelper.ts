@@ -1,5 +1,5 @@
 export const CODE_LENGTH = 6;
-export const INVALID_EMAIL_MESSAGE = "That doesn't look like an email address";
+export const INVALID_EMAIL_MESSAGE = "That doesn't look like an email address.";
 
 export function getEmailError(email: string): string | undefined {
   return /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(email)
@@ -9,9 +9,9 @@ export function getEmailError(email: string): string | undefined {
 
 export function getHandleError(handle: string): string | undefined {
   if (!/^\w*$/.test(handle)) {
-    return 'Use only letters, digits and underscores';
+    return 'Use only letters, digits and underscores.';
   }
-  return handle.length < 3 ? 'Use at least 3 characters' : undefined;
+  return handle.length < 3 ? 'Use at least 3 characters.' : undefined;
 }
 
 /** Extracts the code from typed digits or from pasted text that contains it. */

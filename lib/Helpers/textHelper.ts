@@ -40,6 +40,6 @@ export function getLengthError(
 ): string | undefined {
   const excessCount = countCharacters(text) - maxLength;
   return excessCount > 0
-    ? `Too long by ${formatQuantity(excessCount, 'character')}`
+    ? `Too long by ${formatQuantity(excessCount, 'character')}.`
     : undefined;
 }

@@ -14,7 +14,7 @@ interface CommentDraft {
 
 function getBodyError(body: string): string | undefined {
   return body.trim() === ''
-    ? 'Write a comment first'
+    ? 'Write a comment first.'
     : getLengthError(body, TEXT_LIMITS.comment);
 }
 

@@ -91,7 +91,7 @@ export default function ChallengeForm({
         label="Name"
         placeholder="Fifty hands"
         characterLimit={TEXT_LIMITS.challengeName}
-        requiredMessage="Give your challenge a name"
+        requiredMessage="Give your challenge a name."
         hint={
           isCompleted
             ? 'A completed challenge keeps its target and dates.'

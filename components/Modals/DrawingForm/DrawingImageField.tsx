@@ -99,8 +99,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   emptyFrame: {
     justifyContent: 'center',
-    paddingVertical: spacing.gutter,
-    paddingHorizontal: spacing.section,
+    padding: spacing.gutter,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.controlBorder,

@@ -30,7 +30,7 @@ export default function ReportModal({
   const category = useController({
     control,
     name: 'category',
-    rules: {required: 'Choose a reason', deps: 'details'},
+    rules: {required: 'Choose a reason.', deps: 'details'},
   });
   const needsDetails = category.field.value === OTHER_CATEGORY;
   const disableGuard = useDiscardGuard(
@@ -77,7 +77,7 @@ export default function ReportModal({
         label={needsDetails ? 'Details' : 'Details (optional)'}
         placeholder="Anything that helps us understand"
         characterLimit={REPORT_DETAILS_LIMIT}
-        requiredMessage={needsDetails ? 'Tell us what happened' : undefined}
+        requiredMessage={needsDetails ? 'Tell us what happened.' : undefined}
         multiline
       />
     </FormScreen>

@@ -52,7 +52,7 @@ export default function EmailStep({initialEmail, onCodeSent}: Props) {
         name="email"
         label="Email"
         placeholder="you@example.com"
-        requiredMessage="Enter your email address"
+        requiredMessage="Enter your email address."
         validateText={getEmailError}
         error={canRetry ? null : errorMessage}
         autoCapitalize="none"

@@ -70,7 +70,7 @@ export default function HandleStep({onChangeEmail}: Props) {
         label="Handle"
         hint="3 to 20 letters, digits or underscores"
         characterLimit={TEXT_LIMITS.handle}
-        requiredMessage="Choose a handle"
+        requiredMessage="Choose a handle."
         validateText={getHandleError}
         error={canRetry ? null : errorMessage}
         autoCapitalize="none"

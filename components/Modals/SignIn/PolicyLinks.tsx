@@ -22,7 +22,7 @@ export default function PolicyLinks() {
           and
         </AppText>
         <Button
-          label="Privacy Policy"
+          label="Privacy policy"
           variant="link"
           isCompact
           onPress={() => openPage('/privacy')}

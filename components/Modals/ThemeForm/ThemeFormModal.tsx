@@ -55,14 +55,14 @@ export default function ThemeFormModal({route}: RootScreenProps<'ThemeForm'>) {
         name="title"
         label="Title"
         characterLimit={TEXT_LIMITS.themeTitle}
-        requiredMessage="Give the theme a title"
+        requiredMessage="Give the theme a title."
       />
       <FormTextField
         control={control}
         name="prompt"
         label="Prompt"
         characterLimit={TEXT_LIMITS.themePrompt}
-        requiredMessage="Add a line about what to draw"
+        requiredMessage="Add a line about what to draw."
         multiline
       />
       <FormTextField

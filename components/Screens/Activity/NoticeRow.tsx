@@ -3,6 +3,7 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {getNoticeText} from '../../../lib/Helpers/noticeHelper';
 import {useElapsedTime} from '../../../lib/Hooks/useElapsedTime';
+import {useIsLargeText} from '../../../lib/Hooks/useIsLargeText';
 import {useServices} from '../../../lib/Hooks/useServices';
 import {radius, spacing} from '../../../styles/layout';
 import {createThemedStyles} from '../../../styles/theme';
@@ -21,6 +22,7 @@ function NoticeRow({notice, isUnread}: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
   const {dialogs} = useServices();
+  const isLargeText = useIsLargeText();
   const elapsedTime = useElapsedTime(notice.createdAt);
   const {commentBody, drawing, month} = notice;
   const {subject, predicate} = getNoticeText(notice);
@@ -61,7 +63,9 @@ function NoticeRow({notice, isUnread}: Props) {
           </AppText>
         )}
       </View>
-      {drawing && <Thumbnail drawing={drawing} style={styles.thumbnail} />}
+      {drawing && !isLargeText && (
+        <Thumbnail drawing={drawing} style={styles.thumbnail} />
+      )}
     </Touchable>
   );
 }

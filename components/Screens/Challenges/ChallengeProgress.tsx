@@ -9,6 +9,7 @@ import {
   formatChallengeProgress,
   formatChallengeSchedule,
 } from '../../../lib/Helpers/challengeTextHelper';
+import {useIsLargeText} from '../../../lib/Hooks/useIsLargeText';
 import {useLocalDate} from '../../../lib/Hooks/useLocalDate';
 import {spacing} from '../../../styles/layout';
 import type {ChallengeResponse} from '../../../types/ApiSchema';
@@ -31,13 +32,14 @@ interface Props {
 /** A challenge's name, its count or state, and its bar. */
 export default function ChallengeProgress({challenge}: Props) {
   const localDate = useLocalDate();
+  const isLargeText = useIsLargeText();
   const state = getChallengeState(challenge, localDate);
   const {name, progress, target, completedAt} = challenge;
   const unfinishedColor = state === 'active' ? 'accent' : 'controlBorder';
   return (
     <View style={styles.container}>
       <View style={styles.row}>
-        <View style={styles.text}>
+        <View style={[styles.text, isLargeText && styles.fullWidth]}>
           <AppText variant="heading">{name}</AppText>
           <AppText variant="secondary" color="textSecondary">
             {state === 'active' || state === 'upcoming'
@@ -75,5 +77,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.gap,
   },
   text: {flex: 1, minWidth: '45%'},
+  fullWidth: {minWidth: '100%'},
   count: {flexDirection: 'row', alignItems: 'baseline', gap: 6},
 });

@@ -11,15 +11,14 @@ interface Props {
 export default function MonthHeading({month, themeTitle}: Props) {
   return (
     <View style={styles.heading}>
-      <AppText role="heading" variant="heading" style={styles.month}>
+      <AppText role="heading" variant="heading" style={styles.text}>
         {formatDate(month, 'monthYear')}
       </AppText>
       <AppText
         variant="secondary"
         color="textSecondary"
-        align="right"
         numberOfLines={1}
-        style={styles.themeTitle}>
+        style={styles.text}>
         {themeTitle}
       </AppText>
     </View>
@@ -29,11 +28,12 @@ export default function MonthHeading({month, themeTitle}: Props) {
 const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.gap,
+    justifyContent: 'space-between',
+    columnGap: spacing.gap,
     paddingTop: 10,
     paddingBottom: spacing.small,
   },
-  month: {flexShrink: 1},
-  themeTitle: {flex: 1},
+  text: {flexShrink: 1},
 });

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../../../lib/Hooks/useIsLargeText';
 import type {GalleryResponse} from '../../../types/ApiSchema';
 import AppText from '../../Controls/AppText';
 import Avatar from '../../Controls/Avatar';
@@ -10,8 +11,9 @@ interface Props {
 }
 
 export default function ProfileSummary({profile}: Props) {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.summary}>
+    <View style={[styles.summary, !isLargeText && styles.row]}>
       <Avatar member={profile} size={72} />
       <View style={styles.text}>
         <AppText role="heading" variant="heading">
@@ -28,7 +30,8 @@ export default function ProfileSummary({profile}: Props) {
 }
 
 const styles = StyleSheet.create({
-  summary: {flexDirection: 'row', gap: 14},
-  text: {flex: 1, justifyContent: 'center', gap: 2},
+  summary: {gap: 14},
+  row: {flexDirection: 'row'},
+  text: {flexShrink: 1, justifyContent: 'center', gap: 2},
   bio: {fontSize: 14, lineHeight: 19},
 });

@@ -14,7 +14,7 @@ import {useMember} from '../../../lib/Hooks/useViewer';
 import Callout from '../../Controls/Callout';
 import ListGroup from '../../Controls/ListGroup';
 import ListRow from '../../Controls/ListRow';
-import SwitchRow from '../../Controls/SwitchRow';
+import SwitchRow from './SwitchRow';
 
 export default function HabitSettings() {
   const {DateTimePicker} = useServices().adapters;

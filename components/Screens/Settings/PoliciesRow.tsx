@@ -7,7 +7,7 @@ import ListRow from '../../Controls/ListRow';
 
 const TITLE = 'Privacy and terms';
 const POLICIES = [
-  {label: 'Privacy Policy', icon: faShieldHalved, path: '/privacy'},
+  {label: 'Privacy policy', icon: faShieldHalved, path: '/privacy'},
   {label: 'Terms and community rules', icon: faFileLines, path: '/terms'},
   {label: 'Prize draw rules', icon: faTicket, path: '/prize-draw-rules'},
 ];

@@ -1,26 +1,28 @@
 import {faBan} from '@fortawesome/free-solid-svg-icons/faBan';
+import {faRightFromBracket} from '@fortawesome/free-solid-svg-icons/faRightFromBracket';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import {faUserShield} from '@fortawesome/free-solid-svg-icons/faUserShield';
 import {useNavigation} from '@react-navigation/native';
+import {useSignOut} from '../../../lib/Hooks/useSignOut';
 import {useIsAdmin, useMember} from '../../../lib/Hooks/useViewer';
 import {version} from '../../../package.json';
 import AppText from '../../Controls/AppText';
 import Avatar from '../../Controls/Avatar';
+import DataExportRow from '../../Controls/DataExportRow';
 import ListGroup from '../../Controls/ListGroup';
 import ListRow from '../../Controls/ListRow';
 import Screen from '../../Controls/Screen';
 import ScreenHeader from '../../Controls/ScreenHeader';
 import ScreenScrollView from '../../Controls/ScreenScrollView';
 import SuspensionNotice from '../../Controls/SuspensionNotice';
-import DataExportRow from './DataExportRow';
 import HabitSettings from './HabitSettings';
 import PoliciesRow from './PoliciesRow';
-import SignOutRow from './SignOutRow';
 
 export default function SettingsScreen() {
   const navigation = useNavigation();
   const member = useMember();
   const isAdmin = useIsAdmin();
+  const signOut = useSignOut();
 
   return (
     <Screen header={<ScreenHeader title="Settings" />}>
@@ -59,7 +61,11 @@ export default function SettingsScreen() {
           <PoliciesRow />
         </ListGroup>
         <ListGroup title="Account">
-          <SignOutRow />
+          <ListRow
+            icon={faRightFromBracket}
+            label="Sign out"
+            onPress={signOut}
+          />
           <ListRow
             icon={faTrash}
             label="Delete account"

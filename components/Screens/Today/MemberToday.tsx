@@ -3,13 +3,13 @@ import {useMember} from '../../../lib/Hooks/useViewer';
 import QueryFallback from '../../Controls/QueryFallback';
 import ScreenScrollView from '../../Controls/ScreenScrollView';
 import SuspensionNotice from '../../Controls/SuspensionNotice';
-import ReminderOffer from '../Settings/ReminderOffer';
-import TimeZoneOffer from '../Settings/TimeZoneOffer';
 import CalendarCard from './CalendarCard';
 import MonthProgressCard from './MonthProgressCard';
 import PrizeDrawBadge from './PrizeDrawBadge';
 import QueuedUploadList from './QueuedUploadList';
+import ReminderOffer from './ReminderOffer';
 import StreakCard from './StreakCard';
+import TimeZoneOffer from './TimeZoneOffer';
 
 export default function MemberToday() {
   const {isSuspended} = useMember();

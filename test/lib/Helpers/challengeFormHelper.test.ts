@@ -30,7 +30,7 @@ test.each(['1000', ' 1000 ', '1,000', '1.000', '1 000', '01000'])(
 test.each(['', '0', '1001', '-5', '2.5', '1e2', 'ten'])(
   'the target "%s" is refused',
   target => {
-    expect(getTargetError(target)).toBe('Enter a whole number from 1 to 1000');
+    expect(getTargetError(target)).toBe('Enter a whole number from 1 to 1000.');
   },
 );
 

@@ -15,7 +15,7 @@ test.each(['1', '5', ' 3 ', '03'])(
 test.each(['', '0', '6', '-1', '1.5', '1e0', 'two'])(
   '%j is refused with the valid range',
   text => {
-    expect(getWinnerCountError(text, 5)).toBe('Choose from 1 to 5 winners');
+    expect(getWinnerCountError(text, 5)).toBe('Choose from 1 to 5 winners.');
   },
 );
 

@@ -32,7 +32,7 @@ test('a title of 60 emoji is accepted', () => {
 
 test('a title of 61 emoji is refused', () => {
   expect(getLengthError('🎨'.repeat(61), TEXT_LIMITS.title)).toBe(
-    'Too long by 1 character',
+    'Too long by 1 character.',
   );
 });
 

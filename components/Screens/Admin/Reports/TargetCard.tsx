@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {formatQuantity} from '../../../../lib/Helpers/textHelper';
 import {useElapsedTime} from '../../../../lib/Hooks/useElapsedTime';
+import {useIsLargeText} from '../../../../lib/Hooks/useIsLargeText';
 import {spacing} from '../../../../styles/layout';
 import type {ReportGroup} from '../../../../types/ApiSchema';
 import AppText from '../../../Controls/AppText';
@@ -26,6 +27,7 @@ interface Props {
 /** Shows what was reported, whose it is, and why it was reported. */
 export default function TargetCard({target, children}: Props) {
   const {member, reportCount, targetType} = target;
+  const isLargeText = useIsLargeText();
   const elapsedTime = useElapsedTime(target.createdAt);
   const summaryParts = [
     TARGET_LABELS[targetType],
@@ -35,7 +37,7 @@ export default function TargetCard({target, children}: Props) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Avatar member={member} />
+        {!isLargeText && <Avatar member={member} />}
         <View style={styles.headerText}>
           <AppText variant="bodyStrong">{member.handle}</AppText>
           <AppText variant="secondary" color="textSecondary">

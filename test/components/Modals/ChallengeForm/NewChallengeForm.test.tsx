@@ -78,9 +78,9 @@ test.each([
 });
 
 test.each([
-  ['Name', ' ', 'Give your challenge a name'],
-  ['Name', '🎨'.repeat(41), 'Too long by 1 character'],
-  ['Target', '1001', 'Enter a whole number from 1 to 1000'],
+  ['Name', ' ', 'Give your challenge a name.'],
+  ['Name', '🎨'.repeat(41), 'Too long by 1 character.'],
+  ['Target', '1001', 'Enter a whole number from 1 to 1000.'],
 ])('%s "%s" shows its error', async (label, text, expectedMessage) => {
   await renderForm();
   await userEvent.paste(screen.getByLabelText(label), text);

@@ -74,7 +74,7 @@ test('a title of 61 code points is refused', async () => {
     PALETTE_EMOJI.repeat(61),
   );
   pressPost();
-  await screen.findByText('Too long by 1 character');
+  await screen.findByText('Too long by 1 character.');
   expect(getUploads(services)).toEqual([]);
 });
 

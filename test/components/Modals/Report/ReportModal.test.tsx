@@ -11,14 +11,14 @@ beforeEach(async () => {
 test('a report needs a reason', async () => {
   fireEvent.press(screen.getByText('Send report'));
 
-  expect(await screen.findByText('Choose a reason')).toBeVisible();
+  expect(await screen.findByText('Choose a reason.')).toBeVisible();
 });
 
 test('"Something else" needs details', async () => {
   fireEvent.press(screen.getByText('Something else'));
   fireEvent.press(screen.getByText('Send report'));
 
-  expect(await screen.findByText('Tell us what happened')).toBeVisible();
+  expect(await screen.findByText('Tell us what happened.')).toBeVisible();
 });
 
 test('a failed request keeps the details', async () => {

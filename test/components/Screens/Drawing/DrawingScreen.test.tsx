@@ -100,8 +100,8 @@ test('shares the public page', async () => {
 
 describe('the composer', () => {
   test.each([
-    ['Write a comment first', ' \n '],
-    ['Too long by 1 character', '🎨'.repeat(501)],
+    ['Write a comment first.', ' \n '],
+    ['Too long by 1 character.', '🎨'.repeat(501)],
   ])('shows "%s" and sends nothing', async (expectedMessage, text) => {
     const {server} = await renderDrawing();
 

@@ -1,7 +1,7 @@
 import {act, screen, userEvent} from '@testing-library/react-native';
-import DataExportRow from '../../../../components/Screens/Settings/DataExportRow';
-import {renderScreen} from '../../../support/renderScreen';
-import {createTestServices} from '../../../support/testServices';
+import DataExportRow from '../../../components/Controls/DataExportRow';
+import {renderScreen} from '../../support/renderScreen';
+import {createTestServices} from '../../support/testServices';
 
 /** Presses the row. The download stays pending until the test settles it. */
 async function startDownload() {

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import ReminderOffer from '../../../../components/Screens/Settings/ReminderOffer';
-import TimeZoneOffer from '../../../../components/Screens/Settings/TimeZoneOffer';
+import ReminderOffer from '../../../../components/Screens/Today/ReminderOffer';
+import TimeZoneOffer from '../../../../components/Screens/Today/TimeZoneOffer';
 import {renderScreen} from '../../../support/renderScreen';
 import {
   createTestServices,

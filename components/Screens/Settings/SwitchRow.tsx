@@ -1,10 +1,10 @@
 import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
-import {radius} from '../../styles/layout';
-import {createThemedStyles} from '../../styles/theme';
-import ListRow from './ListRow';
-import Touchable from './Touchable';
+import {radius} from '../../../styles/layout';
+import {createThemedStyles} from '../../../styles/theme';
+import ListRow from '../../Controls/ListRow';
+import Touchable from '../../Controls/Touchable';
 
 const THUMB_SIZE = 22;
 const THUMB_TRAVEL = 18;

@@ -1,24 +1,20 @@
 import {faDownload} from '@fortawesome/free-solid-svg-icons/faDownload';
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import {StyleSheet, View} from 'react-native';
-import {useStore} from 'zustand';
 import {
   formatExportProgress,
   getExportErrorMessage,
-} from '../../../lib/Helpers/dataExportHelper';
-import {useAnnouncement} from '../../../lib/Hooks/useAnnouncement';
-import {useServices} from '../../../lib/Hooks/useServices';
-import {useMember} from '../../../lib/Hooks/useViewer';
-import {spacing} from '../../../styles/layout';
-import IconButton from '../../Controls/IconButton';
-import InlineError from '../../Controls/InlineError';
-import ListRow from '../../Controls/ListRow';
-import ProgressBar from '../../Controls/ProgressBar';
+} from '../../lib/Helpers/dataExportHelper';
+import {useAnnouncement} from '../../lib/Hooks/useAnnouncement';
+import {useDataExport} from '../../lib/Hooks/useDataExport';
+import {spacing} from '../../styles/layout';
+import IconButton from './IconButton';
+import InlineError from './InlineError';
+import ListRow from './ListRow';
+import ProgressBar from './ProgressBar';
 
 export default function DataExportRow() {
-  const {dataExport} = useServices();
-  const member = useMember();
-  const state = useStore(dataExport.store);
+  const {state, startExport, cancelExport} = useDataExport();
   useAnnouncement(
     state.status === 'downloading' ? 'Downloading your data' : null,
   );
@@ -35,7 +31,7 @@ export default function DataExportRow() {
             <IconButton
               icon={faXmark}
               label="Cancel download"
-              onPress={dataExport.cancelExport}
+              onPress={cancelExport}
             />
           }
         />
@@ -55,7 +51,7 @@ export default function DataExportRow() {
         icon={faDownload}
         label="Download my data"
         value={hasFailed ? 'Try again' : undefined}
-        onPress={() => dataExport.startExport(member)}
+        onPress={startExport}
       />
       {hasFailed && (
         <InlineError message={getExportErrorMessage(state.error)} />

@@ -1,0 +1,19 @@
+import {useStore} from 'zustand';
+import {useServices} from './useServices';
+import {useMember} from './useViewer';
+
+interface DataExport {
+  state: DataExportState;
+  startExport(): void;
+  cancelExport(): void;
+}
+
+export function useDataExport(): DataExport {
+  const {dataExport} = useServices();
+  const member = useMember();
+  return {
+    state: useStore(dataExport.store),
+    startExport: () => dataExport.startExport(member),
+    cancelExport: dataExport.cancelExport,
+  };
+}
