@@ -1,12 +1,13 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {
   Image,
-  type StyleProp,
   StyleSheet,
   View,
+  type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import Animated, {useSharedValue, withTiming} from 'react-native-reanimated';
+import {useIsOffline} from '../../lib/Hooks/useIsOffline';
 
 const FADE_DURATION_MS = 180;
 
@@ -25,13 +26,18 @@ interface Props extends ImageProps {
 
 function FadingImage({uri, resizeMode}: ImageProps) {
   const opacity = useSharedValue(0);
+  const [hasFailed, setHasFailed] = useState(false);
+  const isOffline = useIsOffline();
   return (
     <Animated.View aria-hidden style={[StyleSheet.absoluteFill, {opacity}]}>
       <Image
+        // A new key makes a failed image load again once the app is online.
+        key={hasFailed && !isOffline ? 'retry' : 'initial'}
         source={{uri}}
         resizeMode={resizeMode}
         fadeDuration={0}
         accessibilityIgnoresInvertColors
+        onError={() => setHasFailed(true)}
         onLoad={() => opacity.set(withTiming(1, {duration: FADE_DURATION_MS}))}
         style={StyleSheet.absoluteFill}
       />

@@ -1,8 +1,9 @@
-import {Image, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useMediaUrl} from '../../lib/Hooks/useMediaUrl';
 import {radius} from '../../styles/layout';
 import {createThemedStyles} from '../../styles/theme';
 import AppText from './AppText';
+import Artwork from './Artwork';
 
 interface Props {
   member: {handle: string; avatarUrl: string | null};
@@ -12,25 +13,21 @@ interface Props {
 export default function Avatar({member, size = 36}: Props) {
   const styles = useStyles();
   const getMediaUrl = useMediaUrl();
-  const dimensions = {width: size, height: size};
   return (
-    <View aria-hidden style={[styles.circle, dimensions]}>
-      {member.avatarUrl ? (
-        <Image
-          // The key stops a recycled list cell from showing its previous image.
-          key={member.avatarUrl}
-          accessibilityIgnoresInvertColors
-          source={{uri: getMediaUrl(member.avatarUrl)}}
-          style={dimensions}
+    <View aria-hidden style={[styles.circle, {width: size, height: size}]}>
+      <AppText
+        variant="heading"
+        color="selectedText"
+        allowFontScaling={false}
+        style={{fontSize: size * 0.42, lineHeight: size * 0.6}}>
+        {member.handle.charAt(0).toUpperCase()}
+      </AppText>
+      {/* The initial shows until the image has loaded. */}
+      {member.avatarUrl && (
+        <Artwork
+          uri={getMediaUrl(member.avatarUrl)}
+          style={StyleSheet.absoluteFill}
         />
-      ) : (
-        <AppText
-          variant="heading"
-          color="selectedText"
-          allowFontScaling={false}
-          style={{fontSize: size * 0.42, lineHeight: size * 0.6}}>
-          {member.handle.charAt(0).toUpperCase()}
-        </AppText>
       )}
     </View>
   );

@@ -1,6 +1,7 @@
 import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
+import {useIsHeightLimited} from '../../lib/Hooks/useIsHeightLimited';
 import {toneColors, type Tone} from '../../styles/colors';
 import {BOX_SHADOW, radius} from '../../styles/layout';
 import {createThemedStyles, useColors} from '../../styles/theme';
@@ -22,9 +23,10 @@ interface Props {
 export default function EmptyStateIllustration({icon, tone}: Props) {
   const styles = useStyles();
   const colors = useColors();
+  const isCompact = useIsHeightLimited();
   const {fill, text} = toneColors[tone];
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={[styles.frame, isCompact && styles.compact]}>
       <Svg width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>
         {BACKGROUND_PATHS.map(path => (
           <Path key={path} d={path} fill={colors[fill]} opacity={0.7} />
@@ -44,6 +46,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  compact: {marginVertical: -HEIGHT * 0.2, transform: [{scale: 0.65}]},
   sheet: {
     paddingHorizontal: 15,
     paddingVertical: 22,

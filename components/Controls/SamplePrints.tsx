@@ -3,20 +3,17 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import canalHouses from '../../assets/drawings/canal-houses.jpg';
 import lemons from '../../assets/drawings/lemons.jpg';
 import mushrooms from '../../assets/drawings/mushrooms.jpg';
-import {useIsLargeText} from '../../lib/Hooks/useIsLargeText';
+import {useIsHeightLimited} from '../../lib/Hooks/useIsHeightLimited';
 import {spacing} from '../../styles/layout';
 import Print from './Print';
 
-const SHORT_SCREEN_HEIGHT = 700;
 const COMPACT_PRINT_WIDTH = 84;
 const MAX_PRINT_WIDTH = 156;
 
 /** Three fanned-out drawings that illustrate the invitation to join. */
 export default function SamplePrints() {
   const frame = useSafeAreaFrame();
-  const isLargeText = useIsLargeText();
-  const isCompact = isLargeText || frame.height < SHORT_SCREEN_HEIGHT;
-  const width = isCompact
+  const width = useIsHeightLimited()
     ? COMPACT_PRINT_WIDTH
     : Math.min(MAX_PRINT_WIDTH, frame.width * 0.4);
   const sideWidth = width * 0.84;

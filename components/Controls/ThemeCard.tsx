@@ -77,7 +77,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 14,
-    padding: spacing.gutter,
   },
   text: {flex: 1, gap: 2},
   monthRow: {

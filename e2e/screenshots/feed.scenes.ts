@@ -27,12 +27,14 @@ test('feed without a response', async ({api, app, page}) => {
   await captureScreen(page, 'feed-loading');
 
   await page.unrouteAll();
+  await page.route(/filter=all/, route => route.fulfill({status: 500}));
   await app.launchApp();
   await page.getByRole('article').first().waitFor();
   await app.setOffline(true);
   await captureScreen(page, 'feed-offline');
 
   await app.selectToggle('All');
+  await app.getButton('Try again').waitFor();
   await captureScreen(page, 'feed-error');
 });
 

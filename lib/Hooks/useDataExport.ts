@@ -1,4 +1,5 @@
 import {useStore} from 'zustand';
+import type {DataExportState} from '../Services/dataExportService';
 import {useServices} from './useServices';
 import {useMember} from './useViewer';
 

@@ -4,7 +4,7 @@ import {getLocalDate} from '../Helpers/localTimeHelper';
 import type {CoreServices} from './coreServices';
 import type {MemberProfile} from './sessionService';
 
-type DataExportState =
+export type DataExportState =
   | {status: 'idle'}
   | {
       status: 'downloading';

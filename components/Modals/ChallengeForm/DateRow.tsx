@@ -1,5 +1,5 @@
 import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
-import {faCircleXmark} from '@fortawesome/free-solid-svg-icons/faCircleXmark';
+import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import {useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {formatDate} from '../../../lib/Helpers/dateHelper';
@@ -51,7 +51,7 @@ export default function DateRow({
       </View>
       {isClearable && (
         <IconButton
-          icon={faCircleXmark}
+          icon={faXmark}
           label={`Clear ${label.toLowerCase()}`}
           variant="plain"
           onPress={onClear}

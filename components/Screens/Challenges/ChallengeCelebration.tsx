@@ -42,12 +42,12 @@ export default function ChallengeCelebration({challenge, completedAt}: Props) {
 
 const styles = StyleSheet.create({
   card: {gap: spacing.tight},
-  // Clips the confetti above the text.
+  // The negative margins let the confetti reach the card's edges.
   trophy: {
     alignItems: 'center',
-    overflow: 'hidden',
     marginTop: -spacing.gutter,
     marginHorizontal: -spacing.gutter,
+    marginBottom: spacing.tight,
     paddingTop: spacing.section,
     paddingBottom: spacing.gap,
   },
