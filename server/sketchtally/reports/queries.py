@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import JSON, ColumnElement, exists, func, select, tuple_
+from sqlalchemy import JSON, ColumnElement, exists, func, literal_column, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -98,10 +98,10 @@ _SELECT_ACTIONS = (
 )
 _ACTION_SORT_COLUMNS = (ModerationAction.created_at, ModerationAction.id)
 _ACTIONS_QUERY = KeysetQuery(_SELECT_ACTIONS, sort_columns=_ACTION_SORT_COLUMNS)
+# A literal tells the planner that suspensions are rare, so that it uses the index on `type`.
+_IS_SUSPENSION = ModerationAction.type == literal_column(f"'{ModerationActionType.SUSPEND}'")
 _SUSPENSIONS_QUERY = KeysetQuery(
-    _SELECT_ACTIONS.where(
-        ModerationAction.type == ModerationActionType.SUSPEND, ModerationAction.undone_at.is_(None)
-    ),
+    _SELECT_ACTIONS.where(_IS_SUSPENSION, ModerationAction.undone_at.is_(None)),
     sort_columns=_ACTION_SORT_COLUMNS,
 )
 
