@@ -73,9 +73,11 @@ test('scrolling 1,000 drawings keeps mounted cards and the persisted cache bound
     await scrollToEnd(app);
     mountedCardCounts.push(await getCards(app).count());
   }
-  // A later query in the persisted cache shows that it was written after the last page.
-  await app.selectToggle('All');
-  await expect.poll(() => readPersistedCache(app)).toContain('"feed","all"');
+  // The next day's prefetch in the persisted cache shows that it was written after the last page.
+  await app.setClock('2027-01-22T09:00:00Z');
+  await expect
+    .poll(() => readPersistedCache(app))
+    .toContain('"today","2027-01-22"');
 
   const {queries} = JSON.parse(await readPersistedCache(app)).clientState;
   const monthFeed = queries.find(({queryKey}) => queryKey.includes('month'));

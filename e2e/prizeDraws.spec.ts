@@ -44,6 +44,21 @@ test('a draw of two from five stores two distinct winners, who see a notice', as
   }
 });
 
+test('the winners stay on screen when a later month has closed meanwhile', async ({
+  api,
+  app,
+}) => {
+  await launchAtAdmin(app, api);
+  await app.selectToggle('Draws');
+  await app.pressButton('Run draw');
+  await app.setClock('2027-02-02T08:00:00Z');
+
+  await app.confirmDialog('Run draw');
+
+  await app.getButton(/^February 2027/).waitFor();
+  await expect(app.getText('1 winner picked from 5 members')).toBeVisible();
+});
+
 test('cancelling the confirmation runs no draw', async ({api, app}) => {
   const account = await launchAtAdmin(app, api);
   await app.selectToggle('Draws');

@@ -1,5 +1,6 @@
 import {MEMBER_EMAIL} from './support/ApiDriver';
 import {expect, test} from './support/fixtures';
+import {pauseNextRequest} from './support/networkFaults';
 import {requestCode, signInWithCode} from './support/signInSteps';
 
 test.beforeEach(async ({app}) => {
@@ -45,18 +46,33 @@ test('joining resumes at the handle after a restart', async ({api, app}) => {
   await expect(app.getField('Handle')).toBeVisible();
 });
 
-test('a double tap requests one code', async ({api, app, page}) => {
-  await app.getField('Email').fill(MEMBER_EMAIL);
-  const urls = [];
-  page.on('request', request => urls.push(request.url()));
-
+async function doubleTapButton(app) {
   await app.getButton('Send me a code').dblclick();
+}
 
-  await app.getField('Code').waitFor();
-  expect(
-    urls.filter(url => url === `${api.url}/auth/request-code`),
-  ).toHaveLength(1);
-});
+async function pressEnterTwice(app) {
+  await app.getField('Email').press('Enter');
+  await app.getField('Email').press('Enter');
+}
+
+for (const [name, submitTwice] of [
+  ['a double tap', doubleTapButton],
+  ['pressing Enter twice', pressEnterTwice],
+]) {
+  test(`${name} requests one code`, async ({app, page}) => {
+    const urlPattern = /request-code$/;
+    const resumeRequest = await pauseNextRequest(page, 'POST', urlPattern);
+    const urls = [];
+    page.on('request', request => urls.push(request.url()));
+    await app.getField('Email').fill(MEMBER_EMAIL);
+
+    await submitTwice(app);
+    resumeRequest();
+
+    await app.getField('Code').waitFor();
+    expect(urls.filter(url => urlPattern.test(url))).toHaveLength(1);
+  });
+}
 
 test('an unreachable server keeps the address for "Try again"', async ({
   app,

@@ -61,7 +61,7 @@ export interface ImageAdapter {
 }
 
 /** A value that `FormData.append` sends as a file. */
-type FormFilePart = Blob | {uri: string; name: string; type: string};
+export type FormFilePart = Blob | {uri: string; name: string; type: string};
 
 export interface DownloadOptions {
   url: string;

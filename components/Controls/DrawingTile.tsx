@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import {getDisplayTitle} from '../../lib/Helpers/drawingTextHelper';
 import {radius, spacing} from '../../styles/layout';
 import Pill from './Pill';
 import Thumbnail from './Thumbnail';
@@ -20,7 +21,7 @@ interface Props {
 /** A square thumbnail that opens its drawing. */
 function DrawingTile({drawing, style}: Props) {
   const navigation = useNavigation();
-  const title = drawing.title || 'Untitled drawing';
+  const title = getDisplayTitle(drawing);
   const isRemoved = drawing.status === 'removed';
   return (
     <Touchable

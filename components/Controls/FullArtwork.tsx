@@ -1,6 +1,6 @@
 import {PixelRatio, StyleSheet, View} from 'react-native';
 import {fitContainer, type Size} from 'react-native-zoom-toolkit';
-import {describeDrawing} from '../../lib/Helpers/drawingDetailHelper';
+import {describeDrawing} from '../../lib/Helpers/drawingTextHelper';
 import {useMediaUrl} from '../../lib/Hooks/useMediaUrl';
 import type {DrawingResponse} from '../../types/ApiSchema';
 import Artwork from './Artwork';

@@ -1,5 +1,6 @@
 import type {DrawingResponse} from '../../types/ApiSchema';
 import {getMonth} from './dateHelper';
+import {FREE_DRAW_TITLE} from './drawingTextHelper';
 
 export const GALLERY_COLUMN_COUNT = 3;
 
@@ -13,7 +14,9 @@ function buildMonthRows(
   drawings: DrawingResponse[],
 ): GalleryRow[] {
   const themePost = drawings.find(drawing => drawing.themeMonth !== null);
-  const themeTitle = themePost ? (themePost.themeTitle ?? 'Free draw') : null;
+  const themeTitle = themePost
+    ? (themePost.themeTitle ?? FREE_DRAW_TITLE)
+    : null;
   const rows: GalleryRow[] = [{key: month, type: 'month', month, themeTitle}];
   for (let index = 0; index < drawings.length; index += GALLERY_COLUMN_COUNT) {
     rows.push({

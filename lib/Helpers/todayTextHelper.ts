@@ -11,6 +11,7 @@ import {
   getMonth,
   isWeekday,
 } from './dateHelper';
+import {FREE_DRAW_TITLE} from './drawingTextHelper';
 import {formatQuantity} from './textHelper';
 
 /** A day's state on the server, or `queued` while its drawing waits to upload. */
@@ -47,7 +48,7 @@ export function getDrawingSuggestion({theme, localDate}: TodayResponse): {
   }
   return theme
     ? {label: `${formatDate(localDate, 'month')} theme`, subject: theme.title}
-    : {label: 'Free draw', subject: 'Anything you like'};
+    : {label: FREE_DRAW_TITLE, subject: 'Anything you like'};
 }
 
 /** Returns the encouragement for an unposted today, if it needs any. */

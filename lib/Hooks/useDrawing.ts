@@ -5,7 +5,7 @@ import {
 } from '@tanstack/react-query';
 import type {DrawingResponse, DrawingUpdate} from '../../types/ApiSchema';
 import {readData} from '../Apis/httpClient';
-import {describeDrawing} from '../Helpers/drawingDetailHelper';
+import {describeDrawing} from '../Helpers/drawingTextHelper';
 import {hasErrorCode, ignoreNotFound} from '../Helpers/errorHelper';
 import {
   findListedDrawing,

@@ -1,5 +1,6 @@
 import type {PostTargets} from '../Helpers/drawingFormHelper';
 import {acceptsPost} from '../Helpers/challengeHelper';
+import {FREE_DRAW_TITLE} from '../Helpers/drawingTextHelper';
 import {useChallenges} from './useChallenges';
 import {useLocalDate} from './useLocalDate';
 import {useQueuedThemeDates} from './useQueuedUploads';
@@ -13,7 +14,9 @@ export function usePostTargets(): PostTargets {
   const challenges = useChallenges().items ?? [];
   return {
     localDate,
-    themeTitle: today ? (today.theme?.title ?? 'Free draw') : 'Monthly theme',
+    themeTitle: today
+      ? (today.theme?.title ?? FREE_DRAW_TITLE)
+      : 'Monthly theme',
     hasPostedToday:
       Boolean(today?.hasPostedToday) || queuedDates.includes(localDate),
     challenges: challenges.filter(challenge =>

@@ -7,7 +7,7 @@ import {useGallery, useGalleryDrawings} from './useGallery';
 import {useNoticesOptions} from './useNotices';
 import {usePrefetchPagedQuery} from './usePagedQuery';
 import {usePostTargets} from './usePostTargets';
-import {usePrizeDrawOverviewOptions} from './usePrizeDraws';
+import {usePrizeDrawOverviewOptions} from './usePrizeDrawOverview';
 import {useThemesOptions} from './useThemes';
 import {useMember} from './useViewer';
 

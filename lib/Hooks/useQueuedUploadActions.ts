@@ -2,6 +2,7 @@ import {faArrowUpFromBracket} from '@fortawesome/free-solid-svg-icons/faArrowUpF
 import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import {useNavigation} from '@react-navigation/native';
 import type {QueuedUpload, UploadImage} from '../../types/Uploads';
+import {getDisplayTitle} from '../Helpers/drawingTextHelper';
 import {getFileExtension} from '../Helpers/uploadRecordHelper';
 import type {MenuAction} from '../Services/dialogService';
 import {useServices} from './useServices';
@@ -56,7 +57,7 @@ export function useQueuedUploadActions(
         onPress: () => shareImage(image),
       });
     }
-    dialogs.showMenu(upload.title || 'Untitled drawing', actions);
+    dialogs.showMenu(getDisplayTitle(upload), actions);
   }
 
   return {

@@ -101,7 +101,7 @@ export function createUploadWorker(
         ignoreStorageError,
       );
       store.updateUpload(id, {status: 'refused', refusalReason});
-      // The form offered something that no longer holds, so its cached options are stale.
+      // A refusal can mean that the cached progress, challenges or profile are stale.
       invalidateDerivedQueries(queryClient);
       queryClient.invalidateQueries({queryKey: queryKeys.profile});
       return onOutcome(id, {status: 'refused'});

@@ -61,7 +61,7 @@ export default function EmailStep({initialEmail, onCodeSent}: Props) {
         inputMode="email"
         enterKeyHint="send"
         onChangeText={() => error && reset()}
-        onSubmitEditing={submitEmail}
+        onSubmitEditing={isPending ? undefined : submitEmail}
       />
       <InlineError message={canRetry ? errorMessage : null} />
       <Button

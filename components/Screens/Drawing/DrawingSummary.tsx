@@ -2,6 +2,7 @@ import {faComment} from '@fortawesome/free-regular-svg-icons/faComment';
 import {faArrowUpFromBracket} from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import {faEyeSlash} from '@fortawesome/free-solid-svg-icons/faEyeSlash';
 import {View} from 'react-native';
+import {FREE_DRAW_TITLE} from '../../../lib/Helpers/drawingTextHelper';
 import {
   formatCompactCount,
   formatQuantity,
@@ -47,7 +48,7 @@ export default function DrawingSummary({drawing, onCommentPress}: Props) {
           </AppText>
         )}
         {drawing.themeMonth !== null && (
-          <Pill label={drawing.themeTitle ?? 'Free draw'} />
+          <Pill label={drawing.themeTitle ?? FREE_DRAW_TITLE} />
         )}
       </View>
       {drawing.caption !== '' && (

@@ -1,5 +1,5 @@
 import {formatDate} from '../../../lib/Helpers/dateHelper';
-import {usePrizeDrawOverview} from '../../../lib/Hooks/usePrizeDraws';
+import {usePrizeDrawOverview} from '../../../lib/Hooks/usePrizeDrawOverview';
 import PrizeDrawBanner from '../../Controls/PrizeDrawBanner';
 import QueryFallback from '../../Controls/QueryFallback';
 import Screen from '../../Controls/Screen';

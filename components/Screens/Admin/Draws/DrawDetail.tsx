@@ -25,11 +25,17 @@ import WinnerList from './WinnerList';
 interface Props {
   draw: PrizeDrawResponse;
   header: ReactNode;
+  onDrawStart(month: string): void;
   /** Shown below the draw. */
   children: ReactNode;
 }
 
-export default function DrawDetail({draw, header, children}: Props) {
+export default function DrawDetail({
+  draw,
+  header,
+  onDrawStart,
+  children,
+}: Props) {
   const {dialogs} = useServices();
   const {isPending, mutate} = useRunDraw();
   const [winnerCountText, setWinnerCountText] = useState('1');
@@ -47,6 +53,7 @@ export default function DrawDetail({draw, header, children}: Props) {
       confirmLabel: 'Run draw',
     });
     if (isConfirmed) {
+      onDrawStart(draw.month);
       mutate({month: draw.month, winnerCount});
     }
   }

@@ -22,7 +22,12 @@ export default function DrawsSection({header}: Props) {
 
   if (draw.data) {
     return (
-      <DrawDetail key={draw.data.month} draw={draw.data} header={header}>
+      <DrawDetail
+        key={draw.data.month}
+        draw={draw.data}
+        header={header}
+        // The default month can change, which would replace the winners.
+        onDrawStart={setSelectedMonth}>
         <DrawMonthList
           months={months}
           selectedMonth={draw.data.month}

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {getDisplayTitle} from '../../../../lib/Helpers/drawingTextHelper';
 import {useMediaUrl} from '../../../../lib/Hooks/useMediaUrl';
 import {radius, spacing} from '../../../../styles/layout';
 import {createThemedStyles} from '../../../../styles/theme';
@@ -51,9 +52,7 @@ export default function TargetContent({target}: Props) {
         style={styles.artwork}
       />
       <View>
-        <AppText variant="bodyStrong">
-          {drawing.title || 'Untitled drawing'}
-        </AppText>
+        <AppText variant="bodyStrong">{getDisplayTitle(drawing)}</AppText>
         {drawing.caption ? <AppText>{drawing.caption}</AppText> : null}
       </View>
     </View>

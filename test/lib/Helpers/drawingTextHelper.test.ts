@@ -1,4 +1,4 @@
-import {getDeletionMessage} from '../../../lib/Helpers/drawingDetailHelper';
+import {getDeletionMessage} from '../../../lib/Helpers/drawingTextHelper';
 import {buildDrawing} from '../../support/drawingResponses';
 
 test.each([

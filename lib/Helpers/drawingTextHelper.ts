@@ -1,5 +1,12 @@
 import type {DrawingResponse} from '../../types/ApiSchema';
 
+/** The theme title of a month that has no theme. */
+export const FREE_DRAW_TITLE = 'Free draw';
+
+export function getDisplayTitle({title}: {title?: string}): string {
+  return title || 'Untitled drawing';
+}
+
 export function describeDrawing({title, artist}: DrawingResponse): string {
   return `${title || 'A drawing'} by ${artist.handle}`;
 }
