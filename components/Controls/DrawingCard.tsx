@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   // The negative margins take up the blank space of the like button's target.
   handle: {
     flexGrow: 1,
-    flexShrink: 1,
+    // With `flexShrink` too, Yoga would ignore this basis and never wrap.
     flexBasis: 56,
     justifyContent: 'center',
     height: MIN_TOUCH_SIZE,

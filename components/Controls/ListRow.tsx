@@ -89,5 +89,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.small,
   },
-  text: {flexGrow: 1, flexShrink: 1},
+  // With `flexShrink`, Yoga would give the text a basis of 0 and never wrap.
+  text: {flexGrow: 1, maxWidth: '100%'},
 });
