@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useAnnouncement} from '../../lib/Hooks/useAnnouncement';
 import {useHardwareBack} from '../../lib/Hooks/useHardwareBack';
 import {
@@ -37,7 +38,7 @@ export default function PhotoAccessDenied({title, selection}: Props) {
   const openSettings = useOpenSystemSettings(selection.dismissDenial);
   const source = selection.deniedSource ?? 'library';
   const {heading, message, otherSource} = DENIAL_TEXTS[source];
-  useHardwareBack(selection.dismissDenial);
+  useHardwareBack(useIsFocused() ? selection.dismissDenial : undefined);
   useAnnouncement(heading);
 
   return (

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useHardwareBack} from '../../../lib/Hooks/useHardwareBack';
@@ -13,7 +14,7 @@ interface Props {
 }
 
 export default function SignInLayout({onBack, children}: Props) {
-  useHardwareBack(onBack);
+  useHardwareBack(useIsFocused() ? onBack : undefined);
   return (
     <Screen header={<ScreenHeader isModal={!onBack} onBack={onBack} />}>
       <ScreenScrollView contentContainerStyle={styles.content}>
