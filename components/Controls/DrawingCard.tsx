@@ -2,6 +2,7 @@ import {faComment} from '@fortawesome/free-regular-svg-icons/faComment';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
+import {getDisplayTitle} from '../../lib/Helpers/drawingTextHelper';
 import {formatCompactCount, formatQuantity} from '../../lib/Helpers/textHelper';
 import {MIN_TOUCH_SIZE, spacing} from '../../styles/layout';
 import type {DrawingResponse} from '../../types/ApiSchema';
@@ -20,7 +21,7 @@ interface Props {
 
 function DrawingCard({drawing}: Props) {
   const navigation = useNavigation();
-  const {artist, commentCount, title} = drawing;
+  const {artist, commentCount} = drawing;
 
   function openDrawing(): void {
     navigation.navigate('Drawing', {drawingId: drawing.id});
@@ -29,7 +30,7 @@ function DrawingCard({drawing}: Props) {
   return (
     <Card role="article" style={styles.card}>
       <Touchable
-        aria-label={`${title || 'Untitled drawing'} by ${artist.handle}, ${formatQuantity(commentCount, 'comment')}`}
+        aria-label={`${getDisplayTitle(drawing)} by ${artist.handle}, ${formatQuantity(commentCount, 'comment')}`}
         onPress={openDrawing}>
         <Thumbnail drawing={drawing} style={styles.thumbnail} />
       </Touchable>
