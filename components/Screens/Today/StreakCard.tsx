@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {listWeekMarks} from '../../../lib/Helpers/tallyHelper';
 import {useIsLargeText} from '../../../lib/Hooks/useIsLargeText';
 import {useQueuedThemeDates} from '../../../lib/Hooks/useQueuedUploads';
+import {useViewer} from '../../../lib/Hooks/useViewer';
 import {spacing} from '../../../styles/layout';
 import {createThemedStyles} from '../../../styles/theme';
 import type {TodayResponse} from '../../../types/ApiSchema';
@@ -20,6 +21,7 @@ interface Props {
 export default function StreakCard({today}: Props) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isSuspended = useViewer()?.isSuspended;
   const isQueued = useQueuedThemeDates().includes(today.localDate);
   const {currentStreak, bestStreak, hasPostedToday} = today;
   return (
@@ -55,7 +57,7 @@ export default function StreakCard({today}: Props) {
       {hasPostedToday && (
         <PostedDayNote localDate={today.localDate} style={styles.footer} />
       )}
-      {!hasPostedToday && !isQueued && (
+      {!hasPostedToday && !isQueued && !isSuspended && (
         <OpenDayPrompt today={today} style={styles.footer} />
       )}
     </Card>

@@ -393,10 +393,6 @@
 /* Narrow screens */
 
 @media (max-width: 22rem) {
-  .introduction li {
-    font-size: 0.875rem;
-  }
-
   .theme-banner {
     gap: 12px;
   }
