@@ -29,7 +29,6 @@ module.exports = mergeConfig(phoneConfig, {
     assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry',
   },
   server: {
-    port: 8082,
     enhanceMiddleware: serveBundle => (request, response, next) =>
       servePage(request, response, () =>
         serveFont(request, response, () =>

@@ -30,13 +30,13 @@ const STYLES = `
   }
 `;
 
-function clamp(value: number, minimum: number, maximum: number): number {
+function clampNumber(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
 const moveSelection: DragHandler = (start, deltaX, deltaY) => {
-  const offsetX = clamp(deltaX, -start.left, 1 - start.right);
-  const offsetY = clamp(deltaY, -start.top, 1 - start.bottom);
+  const offsetX = clampNumber(deltaX, -start.left, 1 - start.right);
+  const offsetY = clampNumber(deltaY, -start.top, 1 - start.bottom);
   return {
     left: start.left + offsetX,
     top: start.top + offsetY,
@@ -46,10 +46,10 @@ const moveSelection: DragHandler = (start, deltaX, deltaY) => {
 };
 
 const moveEachEdge: DragHandler = (start, deltaX, deltaY) => ({
-  left: clamp(start.left + deltaX, 0, start.right - MINIMUM_SIZE),
-  top: clamp(start.top + deltaY, 0, start.bottom - MINIMUM_SIZE),
-  right: clamp(start.right + deltaX, start.left + MINIMUM_SIZE, 1),
-  bottom: clamp(start.bottom + deltaY, start.top + MINIMUM_SIZE, 1),
+  left: clampNumber(start.left + deltaX, 0, start.right - MINIMUM_SIZE),
+  top: clampNumber(start.top + deltaY, 0, start.bottom - MINIMUM_SIZE),
+  right: clampNumber(start.right + deltaX, start.left + MINIMUM_SIZE, 1),
+  bottom: clampNumber(start.bottom + deltaY, start.top + MINIMUM_SIZE, 1),
 });
 
 /** Shows the image under a rectangle that can be moved and resized. */

@@ -13,7 +13,7 @@ from dev.clock import AdjustableClock
 from dev.database import create_database_if_absent
 from dev.router import LOGINS
 from dev.seed.runner import seed_database_if_empty
-from dev.settings import create_development_settings, get_database_url
+from dev.settings import create_development_settings, get_database_url, get_preview_origin
 from sketchtally.cli import report_connection_errors
 from sketchtally.core.logs import configure_logging
 from sketchtally.core.server_options import build_server_options
@@ -62,6 +62,7 @@ def run_development_server(
         for login in LOGINS:
             click.echo(f"  {login.email:20} {login.description}")
 
+    click.echo(f"Browser preview: {get_preview_origin()}")
     click.echo(f"API and public pages: {public_url}")
     uvicorn.run(
         create_development_app(settings, clock, image_store),

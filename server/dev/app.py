@@ -1,18 +1,15 @@
 """The real application with development stand-ins passed in."""
 
-import os
-
 from starlette.middleware.cors import CORSMiddleware
 from starlette.types import ASGIApp
 
 from dev.clock import AdjustableClock
 from dev.mailer import FakeMailer
 from dev.router import create_development_router
+from dev.settings import get_preview_origin
 from sketchtally.core.settings import Settings
 from sketchtally.main import create_app
 from sketchtally.media.store import ImageStore
-
-_DEFAULT_PREVIEW_ORIGIN = "http://localhost:8082"
 
 
 def create_development_app(
@@ -24,7 +21,7 @@ def create_development_app(
     # Wrapping the whole application adds the CORS headers to 500 responses too.
     return CORSMiddleware(
         app,
-        allow_origins=[os.environ.get("PREVIEW_ORIGIN") or _DEFAULT_PREVIEW_ORIGIN],
+        allow_origins=[get_preview_origin()],
         allow_methods=["*"],
         allow_headers=["*"],
         expose_headers=["*"],

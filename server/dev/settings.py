@@ -8,10 +8,15 @@ from sketchtally.core.settings import Settings
 
 # A URL without a host or user means the local socket and the current user.
 _DEFAULT_DATABASE_URL = "postgresql:///sketchtally_dev"
+_DEFAULT_PREVIEW_ORIGIN = "http://localhost:8082"
 
 
 def get_database_url() -> str:
     return os.environ.get("DATABASE_URL") or _DEFAULT_DATABASE_URL
+
+
+def get_preview_origin() -> str:
+    return os.environ.get("PREVIEW_ORIGIN") or _DEFAULT_PREVIEW_ORIGIN
 
 
 def create_development_settings(
