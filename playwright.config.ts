@@ -1,3 +1,4 @@
+import os from 'node:os';
 import {defineConfig} from '@playwright/test';
 import which from 'which';
 
@@ -6,6 +7,9 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 1 : 0,
+  // Each worker's server holds a pool of PostgreSQL's 100 default connections.
+  workers: Math.min(4, Math.ceil(os.availableParallelism() / 2)),
   reporter: 'list',
   timeout: 120_000,
   expect: {timeout: 20_000},
