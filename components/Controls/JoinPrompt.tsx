@@ -21,12 +21,12 @@ export default function JoinPrompt({title, benefits}: Props) {
       <AppText role="heading" variant="title" align="center">
         {title}
       </AppText>
+      <Button label="Join" onPress={() => navigation.navigate('SignIn')} />
       <ListGroup>
         {benefits.map(benefit => (
           <FeatureRow key={benefit.label} {...benefit} />
         ))}
       </ListGroup>
-      <Button label="Join" onPress={() => navigation.navigate('SignIn')} />
     </ScreenScrollView>
   );
 }
