@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {
   Image,
   View,
@@ -9,12 +10,13 @@ import {BOX_SHADOW} from '../../styles/layout';
 import {createThemedStyles} from '../../styles/theme';
 
 interface Props {
-  /** Without it, the print is blank. */
   source?: ImageSourcePropType;
   width: number;
   height?: number;
   rotationDegrees?: number;
   style?: StyleProp<ViewStyle>;
+  /** Fills a print that has no `source`. */
+  children?: ReactNode;
 }
 
 /** A decorative image with the white border and shadow of a photographic print. */
@@ -24,6 +26,7 @@ export default function Print({
   height = width * 1.25,
   rotationDegrees = 0,
   style,
+  children,
 }: Props) {
   const styles = useStyles();
   const transform = [{rotate: `${rotationDegrees}deg`}];
@@ -36,6 +39,7 @@ export default function Print({
           style={styles.image}
         />
       )}
+      {children}
     </View>
   );
 }

@@ -2,10 +2,10 @@ import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import {StyleSheet, View} from 'react-native';
 import {formatDate} from '../../lib/Helpers/dateHelper';
 import {useIsLargeText} from '../../lib/Hooks/useIsLargeText';
-import {useMediaUrl} from '../../lib/Hooks/useMediaUrl';
 import {spacing} from '../../styles/layout';
 import {getTitleVariant} from '../../styles/typography';
 import type {ThemeResponse} from '../../types/ApiSchema';
+import type {UploadImage} from '../../types/Uploads';
 import AppText from './AppText';
 import Card from './Card';
 import Icon from './Icon';
@@ -26,7 +26,7 @@ interface Props {
   theme: Pick<ThemeResponse, 'title' | 'prompt' | 'coverUrl'> | null;
   idea?: string | null;
   /** Replaces the theme's cover with an image on the device. */
-  localCoverUri?: string;
+  localCover?: UploadImage | null;
   /** Opens the past themes. */
   onPress?(): void;
 }
@@ -35,15 +35,12 @@ export default function ThemeBanner({
   month,
   theme,
   idea,
-  localCoverUri,
+  localCover,
   onPress,
 }: Props) {
-  const getMediaUrl = useMediaUrl();
   const isLargeText = useIsLargeText();
   const {title, prompt} = theme ?? FREE_DRAW_TEXT;
   const monthName = formatDate(month, 'month');
-  const coverUri =
-    localCoverUri ?? (theme?.coverUrl && getMediaUrl(theme.coverUrl));
   // The theme's own screen shows the texts in full.
   const maxLineCount = onPress ? 3 : undefined;
 
@@ -77,7 +74,9 @@ export default function ThemeBanner({
           <Pill label={`Today: ${idea}`} tone="streak" style={styles.idea} />
         ) : null}
       </View>
-      {!isLargeText && <ThemeBannerCover uri={coverUri} />}
+      {!isLargeText && (
+        <ThemeBannerCover coverUrl={theme?.coverUrl} localCover={localCover} />
+      )}
     </Card>
   );
 

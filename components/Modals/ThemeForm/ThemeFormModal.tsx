@@ -42,7 +42,7 @@ export default function ThemeFormModal({route}: RootScreenProps<'ThemeForm'>) {
             prompt.trim() || 'This is how the theme will look in the feed.',
           coverUrl: savedCoverUrl,
         }}
-        localCoverUri={coverSelection.image?.uri}
+        localCover={coverSelection.image}
       />
       <CoverButton
         selection={coverSelection}
