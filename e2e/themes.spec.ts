@@ -59,6 +59,18 @@ test('a month that has a theme is refused at its field', async ({api, app}) => {
   await expect(app.getText('That month already has a theme.')).toBeVisible();
 });
 
+test('"New theme" is disabled until the months with a theme are known', async ({
+  api,
+  app,
+  page,
+}) => {
+  await page.route('**/admin/themes', () => {});
+
+  await launchAtAdmin(app, api);
+
+  await expect(app.getButton('New theme')).toBeDisabled();
+});
+
 test('saving again after a failed cover upload completes the same theme', async ({
   api,
   app,

@@ -52,6 +52,8 @@ export default function ThemesSection({header}: Props) {
         <Button
           label="New theme"
           icon={faPlus}
+          // The form proposes the first month that the list lacks.
+          isDisabled={!themes.items}
           onPress={() => navigation.navigate('ThemeForm')}
         />
       }>
